@@ -1,0 +1,24 @@
+import { getSum } from '../statistics';
+
+// Every function here requires a positive total weight.
+
+export interface WeightedValue {
+  value: number;
+  weight: number;
+}
+
+function getTotalWeight(values: readonly WeightedValue[]): number {
+  return getSum(values.map(({ weight }) => weight));
+}
+
+export function getWeightedMean(values: readonly WeightedValue[]): number {
+  return getSum(values.map(({ value, weight }) => value * weight)) / getTotalWeight(values);
+}
+
+/** The population standard deviation around the weighted mean. */
+export function getWeightedStandardDeviation(values: readonly WeightedValue[]): number {
+  const mean = getWeightedMean(values);
+  return Math.sqrt(
+    getWeightedMean(values.map(({ value, weight }) => ({ value: (value - mean) ** 2, weight }))),
+  );
+}
