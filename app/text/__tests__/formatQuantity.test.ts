@@ -1,0 +1,21 @@
+import { formatAmount, formatCount, formatDuration } from '../formatQuantity';
+
+test.each([
+  [52, '52 min'],
+  [100, '1 h 40 m'],
+  [119.6, '2 h 0 m'],
+  [-3, '0 min'],
+])('formats %d minutes as %s', (durationMin, expected) => {
+  expect(formatDuration(durationMin)).toBe(expected);
+});
+
+test.each([
+  [1, '1 nap'],
+  [1204, '1,204 naps'],
+])('formats a count of %i as %s', (count, expected) => {
+  expect(formatCount(count, 'nap')).toBe(expected);
+});
+
+test('shows 133 ml as 4.5 oz', () => {
+  expect(formatAmount(133, 'oz')).toBe('4.5 oz');
+});

@@ -1,0 +1,17 @@
+import { type AmountUnit, convertFromMl } from '@/app/domain/amounts';
+
+/** `52 min` or `1 h 40 m`. A negative `durationMin`, from clock skew, reads as `0 min`. */
+export function formatDuration(durationMin: number): string {
+  const minutes = Math.max(0, Math.round(durationMin));
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} m`;
+}
+
+/** `1 nap` or `1,204 naps`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** `133 ml` or `4.5 oz`. */
+export function formatAmount(amountMl: number, unit: AmountUnit): string {
+  return `${convertFromMl(amountMl, unit)} ${unit}`;
+}
