@@ -1,0 +1,119 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { BabyLog } from '@/app/domain/records';
+import { DAY_MS, type Instant } from '@/app/domain/time';
+import type { Clock } from '@/app/services/clock';
+import type { KeyValueStore } from '@/app/services/keyValueStore';
+import { Database } from '@/app/storage/Database';
+
+import type { ActionContext } from './ActionContext';
+import { deriveLog, deriveState } from './deriveState';
+import type { AppState } from './state';
+
+/** Suggestions read the 14 days before the last wake, and the sessions that reach into them. */
+const RECENT_HISTORY_MS = 16 * DAY_MS;
+
+export interface StoreServices {
+  clock: Clock;
+  keyValueStore: KeyValueStore;
+}
+
+/** The one path to the database: runs tasks one at a time, and publishes the state after each. */
+export class ActionRunner {
+  private database: Database | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly lastTapTimes = new Map<string, Instant>();
+
+  constructor(
+    private readonly store: StoreApi<AppState>,
+    private readonly services: StoreServices,
+  ) {}
+
+  runAction(action: (context: ActionContext) => unknown): Promise<unknown> {
+    return this.enqueueTask(async () => {
+      const database = await this.openDatabase();
+      try {
+        return await action(this.createContext(database));
+      } finally {
+        this.publishState(database);
+      }
+    });
+  }
+
+  async runActionAfterFullLoad(action: (context: ActionContext) => unknown): Promise<unknown> {
+    if (!this.isFullyLoaded()) await this.waitForFullLoad();
+    return this.runAction(action);
+  }
+
+  /**
+   * Resolves once the recent history is loaded, and loads the rest afterwards. It never rejects: a
+   * failure sets `loadStatus` to `failed`, and another call retries.
+   */
+  async load(): Promise<void> {
+    const markFailed = (): void => this.store.setState({ loadStatus: 'failed' });
+    try {
+      await this.loadRecentHistory();
+      this.waitForFullLoad().catch(markFailed);
+    } catch {
+      markFailed();
+    }
+  }
+
+  /** Starts loading if nothing else has. Rejects when a read fails. */
+  async waitForFullLoad(): Promise<void> {
+    await this.loadRecentHistory();
+    // Each month is its own task, so that a tap waits for one read at most.
+    while (!this.isFullyLoaded()) {
+      await this.enqueueTask(async () => {
+        const database = await this.openDatabase();
+        if (!(await database.loadNextPartition())) this.publishState(database, 'fullyLoaded');
+      });
+    }
+  }
+
+  /** Works without reading any value, so it also clears a store that cannot be loaded. */
+  deleteAllData(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const { keyValueStore } = this.services;
+      await keyValueStore.removeItems(await keyValueStore.getAllKeys());
+      this.database = null;
+      this.publishState(await this.openDatabase(), 'fullyLoaded');
+    });
+  }
+
+  private isFullyLoaded(): boolean {
+    return this.store.getState().loadStatus === 'fullyLoaded';
+  }
+
+  private loadRecentHistory(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (!this.isFullyLoaded()) this.publishState(await this.openDatabase(), 'recentLoaded');
+    });
+  }
+
+  private enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
+    const result = this.queue.then(task);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private async openDatabase(): Promise<Database> {
+    const { clock, keyValueStore } = this.services;
+    this.database ??= await Database.open(keyValueStore, clock.getNow() - RECENT_HISTORY_MS);
+    return this.database;
+  }
+
+  private publishState(database: Database, loadStatus = this.store.getState().loadStatus): void {
+    this.store.setState((previous) => deriveState(database, loadStatus, previous), true);
+  }
+
+  private createContext(database: Database): ActionContext {
+    const readLog = (babyId: string): BabyLog => {
+      const log = deriveLog(database.getBaby(babyId), this.store.getState());
+      if (!log) throw new Error(`no profile is stored for babyId ${babyId}`);
+      return log;
+    };
+    const now = this.services.clock.getNow();
+    return { database, now, readLog, lastTapTimes: this.lastTapTimes };
+  }
+}
