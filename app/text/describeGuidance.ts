@@ -1,3 +1,4 @@
+import type { DurationRange } from '@/app/domain/baseline';
 import type { SleepKind } from '@/app/domain/records';
 import type { GuidanceState } from '@/app/domain/suggestions/guidanceState';
 import type { NightProgress } from '@/app/domain/suggestions/night';
@@ -62,6 +63,13 @@ function describeNight(
   return { label: 'Tonight so far', value, hint: parts.join(' · '), basis: null };
 }
 
+function describeUsualNap(duration: DurationRange | null): string {
+  if (!duration) return 'The next window appears after this nap';
+  return duration.lowMin === duration.highMin
+    ? `Naps at this time last about ${formatDuration(duration.lowMin)}`
+    : `Naps at this time usually last ${formatMinuteRange(duration)}`;
+}
+
 function describeSleep(state: AsleepState, now: Instant, clockFormat: ClockFormat): GuidanceBody {
   const { session, night } = state;
   if (night) {
@@ -69,7 +77,7 @@ function describeSleep(state: AsleepState, now: Instant, clockFormat: ClockForma
       night.wakingCount === 0 ? 'No wakings' : formatCount(night.wakingCount, 'waking');
     return describeNight(night, wakings, clockFormat);
   }
-  const hint = 'The next window appears after this nap';
+  const hint = describeUsualNap(state.usualNapDuration);
   return { label: 'Nap so far', value: formatElapsed(session.start, now), hint, basis: null };
 }
 

@@ -4,19 +4,19 @@ import type { ClosedSession, SleepSession } from '../records';
 import { getMedian } from '../statistics';
 import { getDayStart, getMinuteOfDay, type Instant } from '../time';
 import { shiftSession } from '../travel';
-import { getRecentGaps, getRecentSessions } from './history';
+import { getGapsIn, getHistoryPeriod, getRecentSessions } from './history';
 import { memoizeByLog } from './memoizeByLog';
 import { getRecencyWeight } from './samples';
 import { computeHalfWidthMin, getClampBounds, STANDARD_HALF_LIFE_DAYS } from './standardModel';
 import { EVENING_START_MINUTE, NOON_MINUTE } from './timesOfDay';
 import { getWeightedMean } from './weightedStatistics';
-import { roundRange } from './window';
+import { FLOAT_TOLERANCE, roundRange } from './window';
 
 const MIN_AGE_MONTHS = 3;
 const MIN_EVENING_COUNT = 3;
 
 /** A sleep that is due at most this long before the mean bedtime is the night, not a nap. */
-const BEDTIME_TOLERANCE_MIN = 90;
+export const BEDTIME_TOLERANCE_MIN = 90;
 
 export interface BedtimePattern {
   meanBedtimeMinuteOfDay: number;
@@ -51,7 +51,7 @@ export const computeBedtimePattern = memoizeByLog((log, referenceTime): BedtimeP
   if (ageMonths < MIN_AGE_MONTHS) return null;
 
   const firstNights = getFirstNights(log.sessions, referenceTime);
-  const evenings = getRecentGaps(log.sessions, referenceTime).filter(
+  const evenings = getGapsIn(log.sessions, getHistoryPeriod(referenceTime)).filter(
     ({ previous, next }) => previous.kind === 'nap' && firstNights.includes(next),
   );
   const preBedtimeGapMin = getMedian(evenings.map(({ gapMin }) => gapMin));
@@ -77,7 +77,8 @@ export function getBedtimeRange(pattern: BedtimePattern, napEnd: Instant): Durat
   if (wakeMinuteOfDay < NOON_MINUTE) return null;
 
   const untilMeanBedtimeMin = meanBedtimeMinuteOfDay - wakeMinuteOfDay;
-  if (Math.round(untilMeanBedtimeMin - preBedtimeGapMin) > BEDTIME_TOLERANCE_MIN) return null;
+  const earlyByMin = untilMeanBedtimeMin - preBedtimeGapMin;
+  if (earlyByMin > BEDTIME_TOLERANCE_MIN + FLOAT_TOLERANCE) return null;
 
   const centerMin = (preBedtimeGapMin + untilMeanBedtimeMin) / 2;
   const lowMin = Math.max(centerMin - halfWidthMin, minGapMin);

@@ -1,8 +1,11 @@
+import type { DurationRange } from '../baseline';
 import type { Interval } from '../intervals';
 import type { BabyLog, ClosedSession, SleepKind, SleepSession } from '../records';
 import { addMinutes, getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
+import { shiftSession } from '../travel';
 import { computeBedtimePattern, getBedtimeRange } from './bedtime';
 import { getLastEndedSession, MAX_GAP_MIN } from './history';
+import { computeUsualNapDuration } from './napDuration';
 import { getNightProgress, getNightWakingEnd, type NightProgress } from './night';
 import { computeRecommendation, type Recommendation } from './recommendation';
 import {
@@ -21,6 +24,8 @@ interface AsleepState {
   session: SleepSession;
   /** Null during a nap. */
   night: NightProgress | null;
+  /** Null at night, and until enough naps are logged at this time of day. */
+  usualNapDuration: DurationRange | null;
 }
 
 interface NoRecentWakeState {
@@ -65,8 +70,14 @@ function getKindByTimeOfDay(now: Instant): SleepKind {
 }
 
 function getAsleepState(log: BabyLog, session: SleepSession, now: Instant): AsleepState {
-  const night = session.kind === 'night' ? getNightProgress(log, session, now) : null;
-  return { type: 'asleep', defaultKind: session.kind, session, night };
+  const isNap = session.kind === 'nap';
+  return {
+    type: 'asleep',
+    defaultKind: session.kind,
+    session,
+    night: isNap ? null : getNightProgress(log, session, now),
+    usualNapDuration: isNap ? computeUsualNapDuration(log, session.start) : null,
+  };
 }
 
 function getNoRecentWakeState(log: BabyLog, now: Instant): NoRecentWakeState {
@@ -100,11 +111,12 @@ function findNightWakingState(
 
 function findBedtimeWindowState(
   log: BabyLog,
-  { kind, end: lastWake }: ClosedSession,
+  lastSession: ClosedSession,
   now: Instant,
 ): BedtimeWindowState | null {
-  const pattern = kind === 'nap' ? computeBedtimePattern(log, lastWake) : null;
-  const range = pattern && getBedtimeRange(pattern, lastWake);
+  const lastWake = lastSession.end;
+  const pattern = lastSession.kind === 'nap' ? computeBedtimePattern(log, lastWake) : null;
+  const range = pattern && getBedtimeRange(pattern, shiftSession(lastSession).end);
   if (!pattern || !range) return null;
 
   const window = createWindow(lastWake, range);

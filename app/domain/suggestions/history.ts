@@ -1,6 +1,8 @@
+import type { Interval } from '../intervals';
 import { getClosedSessionsOverlapping, getFeedsIn, getSessionsStartingIn } from '../logQueries';
 import { type ClosedSession, type Feed, isClosedSession, type SleepSession } from '../records';
 import { addMinutes, DAY_MS, getMinutesBetween, type Instant } from '../time';
+import { getTravelShiftMs } from '../travel';
 
 export const HISTORY_DAYS = 14;
 
@@ -17,8 +19,8 @@ export interface WakeGap {
   gapMin: number;
 }
 
-function getHistoryStart(referenceTime: Instant): Instant {
-  return referenceTime - HISTORY_DAYS * DAY_MS;
+export function getHistoryPeriod(referenceTime: Instant): Interval {
+  return { start: referenceTime - HISTORY_DAYS * DAY_MS, end: referenceTime };
 }
 
 /** When two phones logged overlapping sessions, the wake is the later end. */
@@ -31,21 +33,16 @@ export function getRecentSessions(
   sessions: readonly SleepSession[],
   referenceTime: Instant,
 ): ClosedSession[] {
-  const period = { start: getHistoryStart(referenceTime), end: referenceTime };
-  return getSessionsStartingIn(sessions, period).filter(isClosedSession);
+  return getSessionsStartingIn(sessions, getHistoryPeriod(referenceTime)).filter(isClosedSession);
 }
 
-/** The gaps of 0 to `MAX_GAP_MIN` that ended in the 14 days before `referenceTime`. */
-export function getRecentGaps(
-  sessions: readonly SleepSession[],
-  referenceTime: Instant,
-): WakeGap[] {
-  const historyStart = getHistoryStart(referenceTime);
-  const period = { start: historyStart - DAY_MS, end: referenceTime };
+/** The gaps of 0 to `MAX_GAP_MIN` that end in `period`. */
+export function getGapsIn(sessions: readonly SleepSession[], period: Interval): WakeGap[] {
+  const searchPeriod = { start: period.start - DAY_MS, end: period.end };
   const gaps: WakeGap[] = [];
   let previous: ClosedSession | null = null;
-  for (const next of getClosedSessionsOverlapping(sessions, period)) {
-    if (previous && next.start >= historyStart) {
+  for (const next of getClosedSessionsOverlapping(sessions, searchPeriod)) {
+    if (previous && next.start >= period.start) {
       gaps.push({ previous, next, gapMin: getMinutesBetween(previous.end, next.start) });
     }
     previous = selectLaterEnd(previous, next);
@@ -63,6 +60,17 @@ export function getLastEndedSession(
   return getClosedSessionsOverlapping(sessions, period)
     .filter((session) => session.end <= period.end)
     .reduce<ClosedSession | null>(selectLaterEnd, null);
+}
+
+/**
+ * The travel shift of the session that began last in the 24 hours up to `instant`. Adding it gives
+ * the time of day where the baby is, so a partner in another time zone gets the same suggestions.
+ */
+export function getCurrentShiftMs(sessions: readonly SleepSession[], instant: Instant): number {
+  const latest = getSessionsStartingIn(sessions, { start: instant - DAY_MS, end: instant + 1 }).at(
+    -1,
+  );
+  return latest ? getTravelShiftMs(latest.start, latest.utcOffsetMin) : 0;
 }
 
 /** The latest feed, or null when there is none from `since` on. */

@@ -1,12 +1,26 @@
 import { getAdjustedAge } from '../age';
 import { type DurationRange, getBaseline, getMidpointMin, getWidthMin } from '../baseline';
+import type { RecommendationModel } from '../records';
 import type { Instant } from '../time';
-import { memoizeByLog } from './memoizeByLog';
+import { computeAdaptiveRange, isWakeWindow } from './adaptiveModel';
+import { getCurrentShiftMs } from './history';
+import { memoizeByLog, type SleepLog } from './memoizeByLog';
 import { getNapSamples } from './samples';
 import { computeUnclampedRange, getClampBounds, shiftIntoBounds } from './standardModel';
 import { createWindow, roundRange } from './window';
 
-export interface Recommendation {
+export interface WakeWindowEstimate {
+  /** The model that gave `range`: `standard` while `adaptive` has too few samples. */
+  model: RecommendationModel;
+  /** Whole minutes after waking. */
+  range: DurationRange;
+  baseline: DurationRange;
+  sampleCount: number;
+  /** Whether the bounds for the baby's age moved or cut `range`. */
+  isClamped: boolean;
+}
+
+export interface Recommendation extends WakeWindowEstimate {
   babyId: string;
   /** The reference time: the last wake, or now when there is no recent one. */
   computedAt: Instant;
@@ -14,28 +28,48 @@ export interface Recommendation {
   windowEnd: Instant;
   centerMin: number;
   halfWidthMin: number;
-  sampleCount: number;
-  /** The window in whole minutes after waking. */
-  range: DurationRange;
-  baseline: DurationRange;
 }
 
-/** The next nap window for a baby who woke at `referenceTime`. Later sessions have no effect. */
-export const computeRecommendation = memoizeByLog((log, referenceTime): Recommendation => {
-  const baseline = getBaseline(getAdjustedAge(log.baby, referenceTime).months);
-  const samples = getNapSamples(log.sessions, referenceTime);
-  const unclampedRange = computeUnclampedRange(samples, baseline, referenceTime);
-  const range = roundRange(shiftIntoBounds(unclampedRange, getClampBounds(baseline)));
-  const window = createWindow(referenceTime, range);
+/** The likely time awake after `wake`. Sessions that start from `wake` on have no effect. */
+export function estimateWakeWindow(
+  log: SleepLog,
+  wake: Instant,
+  model: RecommendationModel,
+): WakeWindowEstimate {
+  const baseline = getBaseline(getAdjustedAge(log.baby, wake).months);
+  const samples = getNapSamples(log.sessions, wake);
+
+  if (model === 'adaptive') {
+    const wakeWindows = samples.filter(isWakeWindow);
+    const priorMin = getMidpointMin(computeUnclampedRange(wakeWindows, baseline, wake));
+    const shiftedWake = wake + getCurrentShiftMs(log.sessions, wake);
+    const range = computeAdaptiveRange(wakeWindows, priorMin, shiftedWake);
+    const sampleCount = wakeWindows.length;
+    if (range) return { model, range: roundRange(range), baseline, sampleCount, isClamped: false };
+  }
+
+  const range = computeUnclampedRange(samples, baseline, wake);
+  const bounds = getClampBounds(baseline);
   return {
+    model: 'standard',
+    range: roundRange(shiftIntoBounds(range, bounds)),
+    baseline,
+    sampleCount: samples.length,
+    isClamped: range.lowMin < bounds.lowMin || range.highMin > bounds.highMin,
+  };
+}
+
+/** The next nap window, from the baby's chosen model, for a wake at `referenceTime`. */
+export const computeRecommendation = memoizeByLog((log, referenceTime): Recommendation => {
+  const estimate = estimateWakeWindow(log, referenceTime, log.baby.recommendationModel);
+  const window = createWindow(referenceTime, estimate.range);
+  return {
+    ...estimate,
     babyId: log.baby.id,
     computedAt: referenceTime,
     windowStart: window.start,
     windowEnd: window.end,
-    centerMin: Math.round(getMidpointMin(range)),
-    halfWidthMin: Math.round(getWidthMin(range) / 2),
-    sampleCount: samples.length,
-    range,
-    baseline,
+    centerMin: Math.round(getMidpointMin(estimate.range)),
+    halfWidthMin: Math.round(getWidthMin(estimate.range) / 2),
   };
 });

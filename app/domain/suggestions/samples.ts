@@ -1,6 +1,6 @@
 import type { SleepSession } from '../records';
 import { DAY_MS, type Instant } from '../time';
-import { getRecentGaps, type WakeGap } from './history';
+import { getGapsIn, getHistoryPeriod, type WakeGap } from './history';
 
 /** The baseline counts as this many samples when it is blended with observed gaps. */
 const PRIOR_SAMPLE_COUNT = 5;
@@ -10,7 +10,7 @@ export function getNapSamples(
   sessions: readonly SleepSession[],
   referenceTime: Instant,
 ): WakeGap[] {
-  return getRecentGaps(sessions, referenceTime).filter(
+  return getGapsIn(sessions, getHistoryPeriod(referenceTime)).filter(
     ({ next, gapMin }) => next.kind === 'nap' && gapMin > 0,
   );
 }

@@ -22,3 +22,14 @@ export function getWeightedStandardDeviation(values: readonly WeightedValue[]): 
     getWeightedMean(values.map(({ value, weight }) => ({ value: (value - mean) ** 2, weight }))),
   );
 }
+
+/** The smallest value with at least `fraction` of the total weight at or below it. */
+export function getWeightedQuantile(values: readonly WeightedValue[], fraction: number): number {
+  const targetWeight = fraction * getTotalWeight(values);
+  let cumulativeWeight = 0;
+  for (const { value, weight } of [...values].sort((first, second) => first.value - second.value)) {
+    cumulativeWeight += weight;
+    if (cumulativeWeight >= targetWeight) return value;
+  }
+  throw new RangeError(`no quantile at fraction ${fraction} among ${values.length} values`);
+}

@@ -3,15 +3,15 @@ import type { Interval } from '../intervals';
 import { addMinutes, type Instant, MINUTE_MS } from '../time';
 
 /** Absorbs floating-point error, so that a computed 72.49999999999999 rounds like 72.5. */
-const ROUNDING_TOLERANCE = 1e-9;
+export const FLOAT_TOLERANCE = 1e-9;
 
 export type WindowPhase = 'upcoming' | 'open' | 'passed';
 
 /** Rounds both edges half up to the minute. */
 export function roundRange({ lowMin, highMin }: DurationRange): DurationRange {
   return {
-    lowMin: Math.round(lowMin + ROUNDING_TOLERANCE),
-    highMin: Math.round(highMin + ROUNDING_TOLERANCE),
+    lowMin: Math.round(lowMin + FLOAT_TOLERANCE),
+    highMin: Math.round(highMin + FLOAT_TOLERANCE),
   };
 }
 

@@ -1,0 +1,55 @@
+import type { DurationRange } from '../baseline';
+import { getDurationMin } from '../intervals';
+import type { ClosedSession, SleepSession } from '../records';
+import type { Instant } from '../time';
+import { shiftSession } from '../travel';
+import { getCurrentShiftMs, getRecentSessions } from './history';
+import { memoizeByLog } from './memoizeByLog';
+import { getSimilarityWeight, getTimeOfDayDistanceMin, TIME_OF_DAY_SIGMA_MIN } from './similarity';
+import { getWeightedQuantile, type WeightedValue } from './weightedStatistics';
+
+const MIN_NEARBY_NAP_COUNT = 3;
+const NEARBY_DISTANCE_MIN = 2 * TIME_OF_DAY_SIGMA_MIN;
+
+/** Estimates are rounded to this step, so that they do not read as exact. */
+export const ESTIMATE_STEP_MIN = 5;
+
+/** The naps of the 14 days before `referenceTime`, at the times of day they were logged. */
+export function getRecentNaps(
+  sessions: readonly SleepSession[],
+  referenceTime: Instant,
+): ClosedSession[] {
+  return getRecentSessions(sessions, referenceTime)
+    .filter(({ kind }) => kind === 'nap')
+    .map(shiftSession);
+}
+
+function weighDurations(naps: readonly ClosedSession[], start: Instant): WeightedValue[] {
+  return naps.map((nap) => ({
+    value: getDurationMin(nap),
+    weight: getSimilarityWeight(nap.start, start),
+  }));
+}
+
+/** The duration that `fraction` of `naps` at about the time of `start` do not exceed. */
+export function estimateNapMin(
+  naps: readonly ClosedSession[],
+  start: Instant,
+  fraction: number,
+): number {
+  const durationMin = getWeightedQuantile(weighDurations(naps, start), fraction);
+  return Math.max(1, Math.round(durationMin / ESTIMATE_STEP_MIN)) * ESTIMATE_STEP_MIN;
+}
+
+/** The middle half of the naps at about the time of `start`. Null when there are too few. */
+export const computeUsualNapDuration = memoizeByLog((log, start): DurationRange | null => {
+  const shiftedStart = start + getCurrentShiftMs(log.sessions, start);
+  const naps = getRecentNaps(log.sessions, start).filter(
+    (nap) => getTimeOfDayDistanceMin(nap.start, shiftedStart) <= NEARBY_DISTANCE_MIN,
+  );
+  if (naps.length < MIN_NEARBY_NAP_COUNT) return null;
+  return {
+    lowMin: estimateNapMin(naps, shiftedStart, 0.25),
+    highMin: estimateNapMin(naps, shiftedStart, 0.75),
+  };
+});
