@@ -1,0 +1,46 @@
+import { buildBabyLog, buildSleepSession } from '@/test/builders';
+import { buildNapsWithGaps, buildRegularDays } from '@/test/schedules';
+
+import { runBacktest } from '../runBacktest';
+
+const backtestSessions = (sessions) => runBacktest(buildBabyLog({ sessions }));
+
+it('scores naps that follow a gap of 20 to 480 min', () => {
+  expect(backtestSessions(buildNapsWithGaps([19, 20, 480, 481], '22:00')).napCount).toBe(2);
+});
+
+it('covers both edges and charges 10 for each minute outside', () => {
+  expect(backtestSessions(buildNapsWithGaps([75, 120, 135], '18:00')).baseline).toEqual({
+    meanAbsoluteErrorMin: 27.5,
+    coverage: 0.667,
+    meanWidthMin: 45,
+    intervalScore: 95,
+  });
+});
+
+it('does not let a nap inform its own range', () => {
+  const { standard } = backtestSessions(buildNapsWithGaps([200], '18:00'));
+  expect(standard.meanAbsoluteErrorMin).toBe(102.5);
+});
+
+it('scores bedtime from the fourth evening on', () => {
+  expect(backtestSessions(buildRegularDays(5)).bedtime).toEqual({
+    eveningCount: 2,
+    meanAbsoluteErrorMin: 0,
+    coverage: 1,
+    meanWidthMin: 20,
+    intervalScore: 20,
+    callCount: 4,
+    callAccuracy: 1,
+  });
+});
+
+it('counts a bedtime window that a nap follows as a wrong call', () => {
+  const lateNaps = [buildSleepSession('16:00', '16:30'), buildSleepSession('18:00', '18:20')];
+  const { bedtime } = backtestSessions([...buildRegularDays(5), ...lateNaps]);
+  expect(bedtime).toMatchObject({ callCount: 5, callAccuracy: 0.8 });
+});
+
+it('gives null figures for an empty log', () => {
+  expect(backtestSessions([])).toMatchObject({ napCount: 0, adaptive: { coverage: null } });
+});
