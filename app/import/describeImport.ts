@@ -1,0 +1,84 @@
+import { MAX_SESSION_DURATION_MIN } from '@/app/domain/records';
+
+import type { Skip, SkipReason } from './importedRecords';
+import type { ImportError, ImportErrorCode } from './ImportError';
+import { MAX_FILE_SIZE_MB } from './readImportFile';
+
+export interface ProblemText {
+  title: string;
+  message: string;
+}
+
+const MAX_HOURS = MAX_SESSION_DURATION_MIN / 60;
+
+const ERROR_TEXTS: Record<ImportErrorCode, ProblemText> = {
+  tooLarge: {
+    title: 'This file is too large',
+    message: `Napling reads files up to ${MAX_FILE_SIZE_MB} MB. Export a shorter date range, or split the file and import each part.`,
+  },
+  empty: {
+    title: 'This file has no entries',
+    message: 'Export it again from the other app, then choose the new file.',
+  },
+  unknownColumns: {
+    title: 'No sleep columns found',
+    message:
+      'Napling reads CSV files with a “Start” column and an “End” or “Duration” column. Save an Excel or Numbers file as CSV (UTF-8) first. For a zip, open it and choose the sleep file inside.',
+  },
+  notSleepFile: {
+    title: 'This is not a sleep log',
+    message:
+      'Its columns describe feeds or another activity. If the app exported several files, choose the one with “sleep” in its name.',
+  },
+  severalSleepsPerRow: {
+    title: 'Several sleeps in each row',
+    message:
+      'Napling reads one sleep per row. Arrange the sheet as Date, Start and End, then save it as CSV again.',
+  },
+  unclosedQuote: {
+    title: 'A quotation mark is never closed',
+    message: 'It hides the rows after it. Remove it, or export the file again.',
+  },
+  durationUnitMissing: {
+    title: 'The durations have no unit',
+    message:
+      'Rename the column to “Duration (min)”, “Duration (hours)” or “Duration (seconds)”, then choose the file again.',
+  },
+  noEntries: {
+    title: 'No sleeps in this file',
+    message:
+      'Napling looks for “Sleep”, “Nap” or “Night” in the file’s type or activity column, and no row has one of those.',
+  },
+};
+
+const SKIP_TEXTS: Record<SkipReason, string> = {
+  missingStart: 'No start time',
+  missingDate: 'No date',
+  missingEnd: 'No end time or duration',
+  missingActivity: 'No type of entry',
+  missingChild: 'No child’s name',
+  missingDayPeriod: 'Time without am or pm',
+  invalidTime: 'Not a time of day',
+  invalidDate: 'Not a date with a day, month and year',
+  invalidDuration: 'Not a duration',
+  invalidTimeZone: 'Unknown time zone',
+  zeroDuration: 'No duration',
+  notAfterStart: 'Ends before it starts',
+  tooLong: `Longer than ${MAX_HOURS} hours`,
+  tooLongWhenMerged: `Longer than ${MAX_HOURS} hours with the rows it overlaps`,
+  feedTooLarge: 'Feed amount or length is too large',
+  outOfRange: 'Too long ago',
+  inFuture: 'In the future',
+  repeatedFeed: 'Repeats another feed in the file',
+  alreadyLogged: 'Already logged at that time',
+};
+
+export function describeImportError({ code, lineNumber }: ImportError): ProblemText {
+  const { title, message } = ERROR_TEXTS[code];
+  return { title: lineNumber === null ? title : `${title} on line ${lineNumber}`, message };
+}
+
+/** `No duration` or `Not a time of day: “lunch”`. */
+export function describeSkip({ reason, cellText }: Skip): string {
+  return cellText === undefined ? SKIP_TEXTS[reason] : `${SKIP_TEXTS[reason]}: “${cellText}”`;
+}

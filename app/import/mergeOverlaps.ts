@@ -1,0 +1,45 @@
+import { MAX_SESSION_DURATION_MIN } from '@/app/domain/records';
+import { getMinutesBetween } from '@/app/domain/time';
+
+import type { SessionDraft, SkippedRow } from './importedRecords';
+
+export interface SessionRow {
+  lineNumber: number;
+  draft: SessionDraft;
+}
+
+interface MergeResult {
+  /** Ascending by `start`, without overlaps. */
+  drafts: SessionDraft[];
+  skippedRows: SkippedRow[];
+}
+
+/** Ease describes the start and mood the end, so each comes from the row that has that edge. */
+function mergeDrafts(earlier: SessionDraft, later: SessionDraft): SessionDraft {
+  const [lastToEnd, firstToEnd] = later.end > earlier.end ? [later, earlier] : [earlier, later];
+  return {
+    ...earlier,
+    end: lastToEnd.end,
+    kind: later.kind === 'night' ? 'night' : (earlier.kind ?? later.kind),
+    ease: earlier.ease ?? later.ease,
+    mood: lastToEnd.mood ?? firstToEnd.mood,
+  };
+}
+
+/** Joins rows that overlap. Rows that only touch stay separate. */
+export function mergeOverlaps(rows: readonly SessionRow[]): MergeResult {
+  const drafts: SessionDraft[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const sortedRows = [...rows].sort((first, second) => first.draft.start - second.draft.start);
+  for (const { lineNumber, draft } of sortedRows) {
+    const previous = drafts.at(-1);
+    if (!previous || draft.start >= previous.end) {
+      drafts.push(draft);
+    } else if (getMinutesBetween(previous.start, draft.end) > MAX_SESSION_DURATION_MIN) {
+      skippedRows.push({ lineNumber, reason: 'tooLongWhenMerged' });
+    } else {
+      drafts[drafts.length - 1] = mergeDrafts(previous, draft);
+    }
+  }
+  return { drafts, skippedRows };
+}

@@ -1,0 +1,96 @@
+import { addMinutes, DAY_MS, getMinutesBetween, type Instant, SECOND_MS } from '@/app/domain/time';
+
+import { type DateOrder, parseDate, type WallTime } from './cells/parseDate';
+import { parseDurationMs } from './cells/parseDuration';
+import type { Timestamp } from './cells/parseTimestamp';
+import { isSkip, type Skip } from './importedRecords';
+import type { ImportRow } from './importRow';
+import { convertWallTime, getOffsetLookup, type OffsetLookup } from './timeZones';
+
+/** What the whole file decides about reading a row's times. */
+export interface TimeConventions {
+  dateOrder: DateOrder;
+  durationUnitMs: number;
+  requiresDayPeriod: boolean;
+}
+
+export interface RowTimes {
+  start: Instant;
+  utcOffsetMin: number;
+  /** A `Skip` says why there is no end. A feed does not need one. */
+  end: Instant | Skip;
+}
+
+/**
+ * True for a sheet of typed times such as `1:30` with nothing that proves a 24-hour clock. Reading
+ * those as written would move afternoon naps into the night.
+ */
+export function isDayPeriodRequired(rows: readonly ImportRow[]): boolean {
+  const hasTime = (predicate: (timestamp: Timestamp) => boolean): boolean =>
+    rows.some(({ start, end }) => (start && predicate(start)) || (end && predicate(end)));
+  const isSmallBareHour = ({ clock, dateText, timeOfDayMs }: Timestamp): boolean =>
+    clock === 'unknown' && dateText === '' && timeOfDayMs < DAY_MS / 3;
+  return hasTime(isSmallBareHour) && !hasTime(({ clock }) => clock === '24h');
+}
+
+function convertToInstant(
+  wallTime: WallTime,
+  offset: Timestamp['offset'],
+  getOffsetMin: OffsetLookup,
+): Instant {
+  if (offset === null) return convertWallTime(wallTime, getOffsetMin);
+  return offset === 'utc' ? wallTime : addMinutes(wallTime, -offset);
+}
+
+/** An end without a date is the first such time from the start on. */
+function readEndWallTime(
+  { cells, end, endDateText }: ImportRow,
+  startWallTime: WallTime,
+  dateOrder: DateOrder,
+): WallTime | Skip {
+  if (!cells.end) return { reason: 'missingEnd' };
+  if (!end) return { reason: 'invalidTime', cellText: cells.end };
+  if (endDateText === '') {
+    return startWallTime + ((end.timeOfDayMs - (startWallTime % DAY_MS) + DAY_MS) % DAY_MS);
+  }
+  const date = parseDate(endDateText, dateOrder);
+  return date === null ? { reason: 'invalidDate', cellText: endDateText } : date + end.timeOfDayMs;
+}
+
+function readEndFromDuration(start: Instant, cellText: string, unitMs: number): Instant | Skip {
+  const durationMs = parseDurationMs(cellText, unitMs);
+  if (durationMs === null) return { reason: 'invalidDuration', cellText };
+  return start + Math.round(durationMs / SECOND_MS) * SECOND_MS;
+}
+
+/** A written offset wins over the row's time zone, and a readable end wins over the duration. */
+export function readRowTimes(row: ImportRow, conventions: TimeConventions): RowTimes | Skip {
+  const { cells, startDateText } = row;
+  if (!cells.start) return { reason: 'missingStart' };
+  if (!row.start) return { reason: 'invalidTime', cellText: cells.start };
+  if (startDateText === '') return { reason: 'missingDate' };
+  if (conventions.requiresDayPeriod) {
+    if (row.start.clock === 'unknown') return { reason: 'missingDayPeriod', cellText: cells.start };
+    if (row.end?.clock === 'unknown') return { reason: 'missingDayPeriod', cellText: cells.end };
+  }
+  const startDate = parseDate(startDateText, conventions.dateOrder);
+  if (startDate === null) return { reason: 'invalidDate', cellText: startDateText };
+  const getOffsetMin = getOffsetLookup(cells.timeZone ?? '');
+  if (!getOffsetMin) return { reason: 'invalidTimeZone', cellText: cells.timeZone };
+
+  const { offset, timeOfDayMs } = row.start;
+  const startWallTime = startDate + timeOfDayMs;
+  const start = convertToInstant(startWallTime, offset, getOffsetMin);
+  const utcOffsetMin =
+    offset === 'utc' ? getOffsetMin(start) : getMinutesBetween(start, startWallTime);
+
+  const endWallTime = readEndWallTime(row, startWallTime, conventions.dateOrder);
+  if (!isSkip(endWallTime)) {
+    const end = convertToInstant(endWallTime, row.end?.offset ?? offset, getOffsetMin);
+    return { start, utcOffsetMin, end };
+  }
+  const end = cells.duration
+    ? readEndFromDuration(start, cells.duration, conventions.durationUnitMs)
+    : endWallTime;
+  return { start, utcOffsetMin, end };
+}
