@@ -14,8 +14,8 @@ export type SyncStatus = (typeof SYNC_STATUSES)[number];
 export interface Entry<T extends VersionedRecord> {
   record: T;
   syncStatus: SyncStatus;
-  /** Sessions only: the user of this phone set the current `end`. */
-  isEndedLocally?: boolean;
+  /** Sessions only: the user of this phone set or cleared the current `end`. */
+  isEndSetLocally?: boolean;
 }
 
 export function createPendingEntry<T extends VersionedRecord>(record: T): Entry<T> {

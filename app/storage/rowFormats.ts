@@ -40,7 +40,7 @@ const sessionRowSchema = z.tuple([
 
 export const SESSION_ROW_FORMAT: RowFormat<SleepSession, z.infer<typeof sessionRowSchema>> = {
   rowsSchema: z.array(sessionRowSchema),
-  encodeRow: ({ record, syncStatus, isEndedLocally = false }) => [
+  encodeRow: ({ record, syncStatus, isEndSetLocally = false }) => [
     record.id,
     record.updatedAt,
     record.deleted,
@@ -54,7 +54,7 @@ export const SESSION_ROW_FORMAT: RowFormat<SleepSession, z.infer<typeof sessionR
     record.suggestedWindowEnd,
     record.utcOffsetMin,
     syncStatus,
-    isEndedLocally,
+    isEndSetLocally,
   ],
   decodeRow: (row, babyId) => ({
     record: {
@@ -73,7 +73,7 @@ export const SESSION_ROW_FORMAT: RowFormat<SleepSession, z.infer<typeof sessionR
       utcOffsetMin: row[11],
     },
     syncStatus: row[12],
-    isEndedLocally: row[13],
+    isEndSetLocally: row[13],
   }),
   getInstant: (record) => record.start,
   isOpen: (record) => record.end === null && !record.deleted,

@@ -9,7 +9,7 @@ import type { EndConflict, OpenSessionOverlap } from './state';
 export function findEndConflicts(baby: BabyStorage): EndConflict[] {
   return baby.replacedSessions.value.flatMap((localVersion) => {
     const current = baby.sessions.getEntry(localVersion.id);
-    return current && !current.isEndedLocally && isEndConflict(localVersion, current.record)
+    return current && !current.isEndSetLocally && isEndConflict(localVersion, current.record)
       ? { localVersion, currentVersion: current.record }
       : [];
   });

@@ -13,6 +13,10 @@ export function isIntegerInRange(value: number, range: IntegerRange): boolean {
   return Number.isInteger(value) && value >= range.min && value <= range.max;
 }
 
+export function isSupportedInstant(instant: Instant): boolean {
+  return isIntegerInRange(instant, INSTANT_RANGE);
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -28,7 +32,7 @@ export function validateInstant(
   now: Instant,
   previous?: Instant | null,
 ): InstantError | undefined {
-  if (!isIntegerInRange(instant, INSTANT_RANGE)) return 'outOfRange';
+  if (!isSupportedInstant(instant)) return 'outOfRange';
   return instant > now && instant !== previous ? 'inFuture' : undefined;
 }
 

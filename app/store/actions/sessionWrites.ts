@@ -45,7 +45,7 @@ export function saveSession(
   const table = database.getBaby(session.babyId).sessions;
   const previous = table.getEntry(session.id);
   const hasNewEnd = previous !== undefined && previous.record.end !== session.end;
-  const isEndedLocally = hasNewEnd ? session.end !== null : previous?.isEndedLocally;
+  const isEndSetLocally = hasNewEnd || previous?.isEndSetLocally;
 
   const openSessions = table.getOpenRecords();
   const duplicates =
@@ -55,6 +55,6 @@ export function saveSession(
   // The tombstones go first. The log already hides them, so a failure after them changes nothing.
   return table.putEntries([
     ...tombstones.map(createPendingEntry),
-    { ...createPendingEntry(session), isEndedLocally },
+    { ...createPendingEntry(session), isEndSetLocally },
   ]);
 }

@@ -1,4 +1,4 @@
-import type { SleepSession } from '@/app/domain/records';
+import { isClosedSession, type SleepSession } from '@/app/domain/records';
 import { isEndConflict } from '@/app/domain/sessionConflicts';
 import type { BabyStorage } from '@/app/storage/BabyStorage';
 import type { Entry } from '@/app/storage/entries';
@@ -8,20 +8,25 @@ import type { ActionContext } from '../ActionContext';
 import { findEndConflicts } from '../findConflicts';
 import { mergeResponse } from './mergeResponse';
 
+function keepsEnd(local: SleepSession, incoming: SleepSession): boolean {
+  return local.end === null ? incoming.end === null : !isEndConflict(local, incoming);
+}
+
 /** Before `entries` overwrite an end that was set on this phone, that version is stored apart. */
 async function putPulledSessions(baby: BabyStorage, entries: Entry<SleepSession>[]): Promise<void> {
   const replaced = entries.flatMap(({ record }) => {
     const local = baby.sessions.getEntry(record.id);
-    return local?.isEndedLocally && isEndConflict(local.record, record) ? local.record : [];
+    return local?.isEndSetLocally && !keepsEnd(local.record, record) ? local.record : [];
   });
-  if (replaced.length > 0) {
+  const offers = replaced.filter(isClosedSession);
+  if (offers.length > 0) {
     const unanswered = findEndConflicts(baby).map(({ localVersion }) => localVersion);
-    await baby.replacedSessions.save([...unanswered, ...replaced]);
+    await baby.replacedSessions.save([...unanswered, ...offers]);
   }
   const replacedIds = new Set(replaced.map(({ id }) => id));
   await baby.sessions.putEntries(
     entries.map((entry) =>
-      replacedIds.has(entry.record.id) ? { ...entry, isEndedLocally: false } : entry,
+      replacedIds.has(entry.record.id) ? { ...entry, isEndSetLocally: false } : entry,
     ),
   );
 }
