@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CloudBank } from './artwork/CloudBank';
+import { SkyBackground } from './artwork/SkyBackground';
+import { Text } from './ui/Text';
+
+interface TabScreenProps {
+  title: string;
+  /** A control beside the title. */
+  headerAction?: ReactNode;
+  /** A control that floats at the bottom right. The content can scroll clear of it. */
+  floatingAction?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a scrolling tab: sky, clouds, title and gutters. */
+export function TabScreen({
+  title,
+  headerAction,
+  floatingAction,
+  children,
+}: TabScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1" style={{ paddingTop: insets.top }}>
+      <SkyBackground />
+      <CloudBank />
+      <ScrollView contentContainerClassName="grow gap-3 px-4 pb-28 pt-1.5">
+        <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-2">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {headerAction}
+        </View>
+        {children}
+      </ScrollView>
+      {floatingAction && <View className="absolute bottom-3 right-4">{floatingAction}</View>}
+    </View>
+  );
+}

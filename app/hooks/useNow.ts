@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/app/context/RuntimeContext';
+import { type Instant, MINUTE_MS } from '@/app/domain/time';
+
+/**
+ * The clock's time at this render. Renders again at each multiple of `intervalMs`, but only while
+ * the screen is focused and the app is in the foreground.
+ */
+export function useNow(intervalMs: number = MINUTE_MS): Instant {
+  const { clock, appLifecycle } = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+  const [tickCount, incrementTickCount] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    if (!isFocused || !isForeground) return undefined;
+    const timer = setTimeout(incrementTickCount, intervalMs - (clock.getNow() % intervalMs));
+    return () => clearTimeout(timer);
+  }, [clock, intervalMs, isFocused, isForeground, tickCount]);
+
+  return clock.getNow();
+}
