@@ -50,11 +50,7 @@ impl Application {
             shutdown: CancellationToken::new(),
             config,
         });
-        Ok(Self {
-            state,
-            publisher,
-            listener,
-        })
+        Ok(Self { state, publisher, listener })
     }
 
     /// Serves until `stop_signal` resolves, then closes the live sockets, finishes the requests in
@@ -63,11 +59,7 @@ impl Application {
         self,
         stop_signal: impl Future<Output = ()> + Send + 'static,
     ) -> std::io::Result<()> {
-        let Self {
-            state,
-            publisher,
-            listener,
-        } = self;
+        let Self { state, publisher, listener } = self;
         let server_stopped = CancellationToken::new();
         let publisher_task = tokio::spawn(publisher.run_until(server_stopped.clone()));
 

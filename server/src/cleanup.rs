@@ -13,10 +13,7 @@ pub async fn run_periodically(state: web::Data<AppState>) {
         log_failure("expired_rows", delete_expired_rows(&state.pool).await);
         log_failure("tombstones", sync::purge_tombstones(&state.pool).await);
         log_failure("reports", reports::purge_reports(&state).await);
-        log_failure(
-            "orphaned_files",
-            reports::delete_orphaned_files(&state).await,
-        );
+        log_failure("orphaned_files", reports::delete_orphaned_files(&state).await);
         tracing::info!("cleanup finished");
         tokio::time::sleep(state.config.cleanup_interval).await;
     }

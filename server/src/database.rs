@@ -12,10 +12,8 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const STARTUP_CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
 /// A connection used more recently than this is not pinged, which saves a round trip per request.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
-const SESSION_SETTINGS: [(&str, &str); 2] = [
-    ("statement_timeout", "20s"),
-    ("idle_in_transaction_session_timeout", "20s"),
-];
+const SESSION_SETTINGS: [(&str, &str); 2] =
+    [("statement_timeout", "20s"), ("idle_in_transaction_session_timeout", "20s")];
 
 /// Uses its own connection, because a migration may outlast the pool's statement timeout.
 /// SQLx holds an advisory lock meanwhile, so instances can start concurrently.
@@ -60,9 +58,7 @@ pub fn is_transient(error: &sqlx::Error) -> bool {
         | sqlx::Error::PoolTimedOut
         | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error.code().is_some_and(|code| {
-            TRANSIENT_SQLSTATE_PREFIXES
-                .iter()
-                .any(|prefix| code.starts_with(prefix))
+            TRANSIENT_SQLSTATE_PREFIXES.iter().any(|prefix| code.starts_with(prefix))
         }),
         _ => false,
     }

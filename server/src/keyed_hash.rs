@@ -33,17 +33,11 @@ mod tests {
 
     #[test]
     fn hash_depends_on_the_secret() {
-        assert_ne!(
-            compute_hash("a", &["123456"]),
-            compute_hash("b", &["123456"])
-        );
+        assert_ne!(compute_hash("a", &["123456"]), compute_hash("b", &["123456"]));
     }
 
     #[test]
     fn hash_depends_on_part_boundaries() {
-        assert_ne!(
-            compute_hash("a", &["12", "3"]),
-            compute_hash("a", &["1", "23"])
-        );
+        assert_ne!(compute_hash("a", &["12", "3"]), compute_hash("a", &["1", "23"]));
     }
 }

@@ -22,6 +22,7 @@ mod rate_limit;
 mod reports;
 mod state;
 mod sync;
+mod time;
 
 pub use application::Application;
 pub use config::Config;

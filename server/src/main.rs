@@ -4,14 +4,9 @@ use tracing_subscriber::EnvFilter;
 
 #[actix_web::main]
 async fn main() -> anyhow::Result<()> {
-    let log_filter = EnvFilter::builder()
-        .with_default_directive(LevelFilter::INFO.into())
-        .from_env_lossy();
-    tracing_subscriber::fmt()
-        .json()
-        .flatten_event(true)
-        .with_env_filter(log_filter)
-        .init();
+    let log_filter =
+        EnvFilter::builder().with_default_directive(LevelFilter::INFO.into()).from_env_lossy();
+    tracing_subscriber::fmt().json().flatten_event(true).with_env_filter(log_filter).init();
 
     let application = Application::build(Config::from_env()?).await?;
     application.run_until(listen_for_stop_signal()?).await?;

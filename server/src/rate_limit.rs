@@ -17,10 +17,7 @@ pub struct RateLimit {
 impl RateLimit {
     /// `subject` is an email address, an IP address or a user id. Only its keyed hash is stored.
     pub fn get_counter(self, hasher: &KeyedHasher, subject: &str) -> Counter {
-        Counter {
-            limit: self,
-            key_hash: hasher.hash(&[self.name, subject]),
-        }
+        Counter { limit: self, key_hash: hasher.hash(&[self.name, subject]) }
     }
 }
 
@@ -54,9 +51,7 @@ impl Counter {
         .await?;
 
         if usage.request_count > self.limit.max_requests.into() {
-            return Err(ApiError::RateLimited {
-                retry_after_seconds: usage.remaining_seconds,
-            });
+            return Err(ApiError::RateLimited { retry_after_seconds: usage.remaining_seconds });
         }
         Ok(())
     }

@@ -17,10 +17,7 @@ pub async fn delete_account(state: &AppState, user_id: UserId) -> ApiResult<()> 
     queries::delete_user(&mut transaction, user_id).await?;
     for baby_id in baby_ids {
         let remaining_members = members::queries::list_members(&mut transaction, baby_id).await?;
-        if remaining_members
-            .iter()
-            .any(|member| member.role == Role::Owner)
-        {
+        if remaining_members.iter().any(|member| member.role == Role::Owner) {
             continue;
         }
         match remaining_members.first() {

@@ -13,10 +13,7 @@ impl EmailAddress {
         if normalized.len() > MAX_ADDRESS_BYTES || normalized.contains(['"', '[']) {
             return Err(ApiError::InvalidEmail);
         }
-        normalized
-            .parse()
-            .map(Self)
-            .map_err(|_| ApiError::InvalidEmail)
+        normalized.parse().map(Self).map_err(|_| ApiError::InvalidEmail)
     }
 
     pub fn as_str(&self) -> &str {
@@ -43,14 +40,7 @@ mod tests {
 
     #[test]
     fn rejects_malformed_addresses() {
-        for input in [
-            "",
-            "sam",
-            "@example.com",
-            "sam@",
-            "s m@example.com",
-            "s\0m@example.com",
-        ] {
+        for input in ["", "sam", "@example.com", "sam@", "s m@example.com", "s\0m@example.com"] {
             assert!(EmailAddress::parse(input).is_err(), "{input:?}");
         }
     }

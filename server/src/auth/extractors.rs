@@ -25,10 +25,7 @@ impl FromRequest for AuthenticatedUser {
         Box::pin(async move {
             let claims = read_claims(&request)?;
             ensure_session_active(&get_state(&request).pool, &claims).await?;
-            Ok(Self {
-                id: claims.user_id,
-                session_id: claims.session_id,
-            })
+            Ok(Self { id: claims.user_id, session_id: claims.session_id })
         })
     }
 }

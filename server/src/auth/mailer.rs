@@ -28,10 +28,7 @@ impl Mailer {
     pub fn new(config: &Config) -> Result<Self, smtp::Error> {
         let builder =
             AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.expose_secret())?;
-        Ok(Self {
-            transport: builder.build(),
-            sender: config.mail_from.clone(),
-        })
+        Ok(Self { transport: builder.build(), sender: config.mail_from.clone() })
     }
 
     pub(super) async fn send_code(&self, email: &EmailAddress, code: &SignInCode) -> ApiResult<()> {
@@ -53,10 +50,7 @@ impl Mailer {
     ) -> Result<Message, lettre::error::Error> {
         let sender = &self.sender.email;
         Message::builder()
-            .envelope(Envelope::new(
-                Some(sender.clone()),
-                vec![recipient.clone()],
-            )?)
+            .envelope(Envelope::new(Some(sender.clone()), vec![recipient.clone()])?)
             .message_id(Some(format!("<{}@{}>", Uuid::new_v4(), sender.domain())))
             .from(self.sender.clone())
             .to(recipient.into())
@@ -70,9 +64,7 @@ impl Mailer {
 
 fn render_template(template: &str, code: &SignInCode) -> String {
     let lifetime_minutes = SignInCode::LIFETIME.num_minutes().to_string();
-    template
-        .replace("{code}", code.as_str())
-        .replace("{lifetime_minutes}", &lifetime_minutes)
+    template.replace("{code}", code.as_str()).replace("{lifetime_minutes}", &lifetime_minutes)
 }
 
 /// Omits the text of an SMTP reply, which often quotes the recipient's address.

@@ -94,11 +94,8 @@ pub async fn delete_session(
     connection: &mut PgConnection,
     session_id: AuthSessionId,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE FROM auth_sessions WHERE id = $1",
-        session_id as AuthSessionId
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("DELETE FROM auth_sessions WHERE id = $1", session_id as AuthSessionId)
+        .execute(connection)
+        .await?;
     Ok(())
 }

@@ -13,16 +13,8 @@ use crate::state::AppState;
 const SESSION_LIFETIME: TimeDelta = TimeDelta::days(180);
 /// Longest window first, so that `Retry-After` reports the longer wait when both are exceeded.
 const ADDRESS_LIMITS: [RateLimit; 2] = [
-    RateLimit {
-        name: "codes_per_address_per_day",
-        max_requests: 10,
-        window: TimeDelta::days(1),
-    },
-    RateLimit {
-        name: "codes_per_address_per_hour",
-        max_requests: 5,
-        window: TimeDelta::hours(1),
-    },
+    RateLimit { name: "codes_per_address_per_day", max_requests: 10, window: TimeDelta::days(1) },
+    RateLimit { name: "codes_per_address_per_hour", max_requests: 5, window: TimeDelta::hours(1) },
 ];
 
 pub async fn send_code(

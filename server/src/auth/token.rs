@@ -75,10 +75,7 @@ mod tests {
         let keys = build_keys("a");
         let token = keys.sign_token(&build_claims(1)).unwrap();
 
-        assert_eq!(
-            keys.verify_token(&token).unwrap().session_id,
-            Uuid::from_u128(2).into()
-        );
+        assert_eq!(keys.verify_token(&token).unwrap().session_id, Uuid::from_u128(2).into());
     }
 
     #[test]

@@ -4,13 +4,13 @@ pub mod queries;
 pub mod routes;
 mod service;
 
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::ids::BabyId;
 use crate::members::Role;
 use crate::sync::{Baby, Document};
+use crate::time::Timestamp;
 pub use service::create_baby;
 
 /// One of the caller's shares, with the baby's profile.
@@ -19,7 +19,7 @@ pub use service::create_baby;
 pub struct SharedBaby {
     baby_id: BabyId,
     role: Role,
-    joined_at: DateTime<Utc>,
+    joined_at: Timestamp,
     #[schema(value_type = Baby)]
     baby: Document,
 }

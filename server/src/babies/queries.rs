@@ -48,19 +48,14 @@ pub async fn list_shared_babies(pool: &PgPool, user_id: UserId) -> sqlx::Result<
 
 /// Holds the baby's row lock, if it exists, until the transaction ends.
 pub async fn lock_baby(connection: &mut PgConnection, baby_id: BabyId) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT FROM babies WHERE id = $1 FOR NO KEY UPDATE",
-        baby_id as BabyId
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("SELECT FROM babies WHERE id = $1 FOR NO KEY UPDATE", baby_id as BabyId)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 
 /// Cascades to the baby's records, members and invite, and revokes its reports.
 pub async fn delete_baby(connection: &mut PgConnection, baby_id: BabyId) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM babies WHERE id = $1", baby_id as BabyId)
-        .execute(connection)
-        .await?;
+    sqlx::query!("DELETE FROM babies WHERE id = $1", baby_id as BabyId).execute(connection).await?;
     Ok(())
 }

@@ -21,9 +21,7 @@ pub async fn create_baby(
         return Ok(false);
     }
     if queries::count_owned_babies(transaction, owner_id).await? >= MAX_OWNED_BABIES {
-        return Err(ApiError::BabyLimitReached {
-            limit: MAX_OWNED_BABIES,
-        });
+        return Err(ApiError::BabyLimitReached { limit: MAX_OWNED_BABIES });
     }
     members::queries::insert_member(transaction, baby_id, owner_id, Role::Owner).await?;
     Ok(true)
@@ -31,9 +29,7 @@ pub async fn create_baby(
 
 pub async fn erase_baby(state: &AppState, claims: &Claims, baby_id: BabyId) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
-    members::authorize_and_lock(&mut transaction, claims, baby_id)
-        .await?
-        .ensure_owner()?;
+    members::authorize_and_lock(&mut transaction, claims, baby_id).await?.ensure_owner()?;
     queries::delete_baby(&mut transaction, baby_id).await?;
     transaction.commit().await?;
 

@@ -106,10 +106,7 @@ impl Environment {
 
     /// An empty variable counts as unset.
     fn get_value(&self, name: &str) -> Option<&str> {
-        self.0
-            .get(name)
-            .map(String::as_str)
-            .filter(|value| !value.is_empty())
+        self.0.get(name).map(String::as_str).filter(|value| !value.is_empty())
     }
 }
 
@@ -118,8 +115,5 @@ fn parse_variable<T, E: Display>(
     value: &str,
     parser: impl Fn(&str) -> Result<T, E>,
 ) -> Result<T, ConfigError> {
-    parser(value).map_err(|error| ConfigError::Invalid {
-        name,
-        reason: error.to_string(),
-    })
+    parser(value).map_err(|error| ConfigError::Invalid { name, reason: error.to_string() })
 }

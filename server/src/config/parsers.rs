@@ -44,11 +44,7 @@ pub fn parse_public_url(value: &str) -> Result<String> {
 
 pub fn parse_origins(value: &str) -> Result<Vec<String>> {
     split_list(value)
-        .map(|item| {
-            Ok(parse_url(item, HTTP_SCHEMES)?
-                .origin()
-                .ascii_serialization())
-        })
+        .map(|item| Ok(parse_url(item, HTTP_SCHEMES)?.origin().ascii_serialization()))
         .collect()
 }
 
@@ -69,17 +65,10 @@ pub fn parse_seconds(value: &str) -> Result<Duration> {
 
 fn parse_url(value: &str, schemes: [&str; 2]) -> Result<Url> {
     let url = Url::parse(value)?;
-    ensure!(
-        schemes.contains(&url.scheme()),
-        "expected the scheme {}",
-        schemes.join(" or ")
-    );
+    ensure!(schemes.contains(&url.scheme()), "expected the scheme {}", schemes.join(" or "));
     Ok(url)
 }
 
 fn split_list(value: &str) -> impl Iterator<Item = &str> {
-    value
-        .split(',')
-        .map(str::trim)
-        .filter(|item| !item.is_empty())
+    value.split(',').map(str::trim).filter(|item| !item.is_empty())
 }

@@ -12,9 +12,7 @@ const REQUIRED_VARIABLES: [(&str, &str); 6] = [
 fn parse_config(overrides: &[(&str, &str)]) -> Result<Config, ConfigError> {
     let variables = REQUIRED_VARIABLES.iter().chain(overrides);
     Config::parse(&Environment(
-        variables
-            .map(|&(name, value)| (name.into(), value.into()))
-            .collect(),
+        variables.map(|&(name, value)| (name.into(), value.into())).collect(),
     ))
 }
 
@@ -31,10 +29,7 @@ fn names_each_missing_variable() {
 
 #[test]
 fn binds_to_loopback_by_default() {
-    assert_eq!(
-        parse_config(&[]).unwrap().bind_address.to_string(),
-        "127.0.0.1:8080"
-    );
+    assert_eq!(parse_config(&[]).unwrap().bind_address.to_string(), "127.0.0.1:8080");
 }
 
 #[test]
@@ -76,18 +71,12 @@ fn rejects_a_wildcard_origin() {
 
 #[test]
 fn removes_the_trailing_slash_of_the_public_url() {
-    assert_eq!(
-        parse_config(&[]).unwrap().public_url,
-        "https://sync.example.com"
-    );
+    assert_eq!(parse_config(&[]).unwrap().public_url, "https://sync.example.com");
 }
 
 #[test]
 fn reads_proxies_as_addresses_or_ranges() {
     let config = parse_config(&[("TRUSTED_PROXIES", "127.0.0.1, 192.0.2.0/24")]).unwrap();
 
-    assert_eq!(
-        format!("{:?}", config.trusted_proxies),
-        "[127.0.0.1/32, 192.0.2.0/24]"
-    );
+    assert_eq!(format!("{:?}", config.trusted_proxies), "[127.0.0.1/32, 192.0.2.0/24]");
 }

@@ -109,12 +109,7 @@ impl ResponseError for ApiError {
         let code = self.code();
         let mut response = HttpResponse::build(code.status_code());
         match (self, code.status_code()) {
-            (
-                Self::RateLimited {
-                    retry_after_seconds,
-                },
-                _,
-            ) => {
+            (Self::RateLimited { retry_after_seconds }, _) => {
                 response.insert_header((RETRY_AFTER, *retry_after_seconds));
             }
             (_, StatusCode::SERVICE_UNAVAILABLE) => {

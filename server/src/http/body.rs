@@ -16,13 +16,12 @@ pub fn build_json_config() -> web::JsonConfig {
 fn convert_json_error(error: &JsonPayloadError) -> ApiError {
     match *error {
         JsonPayloadError::Overflow { limit }
-        | JsonPayloadError::OverflowKnownLength { limit, .. } => ApiError::PayloadTooLarge {
-            limit,
-            unit: "bytes",
-        },
-        JsonPayloadError::ContentType => ApiError::UnsupportedMediaType {
-            expected: "application/json",
-        },
+        | JsonPayloadError::OverflowKnownLength { limit, .. } => {
+            ApiError::PayloadTooLarge { limit, unit: "bytes" }
+        }
+        JsonPayloadError::ContentType => {
+            ApiError::UnsupportedMediaType { expected: "application/json" }
+        }
         _ => ApiError::InvalidRequest(error.to_string()),
     }
 }
@@ -32,9 +31,6 @@ pub async fn read_body(payload: web::Payload, max_bytes: usize) -> ApiResult<web
     payload
         .to_bytes_limited(max_bytes)
         .await
-        .map_err(|_| ApiError::PayloadTooLarge {
-            limit: max_bytes,
-            unit: "bytes",
-        })?
+        .map_err(|_| ApiError::PayloadTooLarge { limit: max_bytes, unit: "bytes" })?
         .map_err(|error| ApiError::InvalidRequest(error.to_string()))
 }

@@ -25,10 +25,7 @@ pub fn build_openapi() -> openapi::OpenApi {
     document
         .components
         .get_or_insert_default()
-        .add_security_scheme(
-            "bearer",
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        );
+        .add_security_scheme("bearer", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
     // utoipa would otherwise emit an empty licence name.
     document.info.license = None;
     add_default_error_response(&mut document);
@@ -40,16 +37,10 @@ fn add_default_error_response(document: &mut openapi::OpenApi) {
         .description(
             "Any other failure, such as `invalidRequest`, `unauthorized` or `unavailable`.",
         )
-        .content(
-            "application/json",
-            Content::new(Some(Ref::from_schema_name("ErrorBody"))),
-        )
+        .content("application/json", Content::new(Some(Ref::from_schema_name("ErrorBody"))))
         .build();
     for path in document.paths.paths.values_mut() {
-        for operation in [&mut path.get, &mut path.post, &mut path.delete]
-            .into_iter()
-            .flatten()
-        {
+        for operation in [&mut path.get, &mut path.post, &mut path.delete].into_iter().flatten() {
             let responses = &mut operation.responses.responses;
             responses.insert("default".to_owned(), response.clone().into());
         }

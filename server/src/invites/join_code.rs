@@ -13,22 +13,13 @@ pub struct JoinCode(String);
 impl JoinCode {
     pub fn generate() -> Self {
         let indices = std::iter::repeat_with(|| rand::random_range(0..ALPHABET.len()));
-        Self(
-            indices
-                .take(CODE_LENGTH)
-                .map(|index| char::from(ALPHABET[index]))
-                .collect(),
-        )
+        Self(indices.take(CODE_LENGTH).map(|index| char::from(ALPHABET[index])).collect())
     }
 
     /// Never fails: a malformed code matches no invite and counts as a failed attempt like any other.
     pub fn normalize(input: &str) -> Self {
         let characters = input.chars().filter(char::is_ascii_alphanumeric);
-        Self(
-            characters
-                .map(|character| character.to_ascii_uppercase())
-                .collect(),
-        )
+        Self(characters.map(|character| character.to_ascii_uppercase()).collect())
     }
 
     pub fn hash(&self, hasher: &KeyedHasher) -> [u8; 32] {

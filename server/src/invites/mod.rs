@@ -5,10 +5,10 @@ mod queries;
 pub mod routes;
 mod service;
 
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::time::Timestamp;
 use join_code::JoinCode;
 
 #[derive(Serialize, ToSchema)]
@@ -17,5 +17,5 @@ pub struct Invite {
     /// Eight upper-case letters and digits, usable once.
     #[schema(value_type = String)]
     code: JoinCode,
-    expires_at: DateTime<Utc>,
+    expires_at: Timestamp,
 }

@@ -29,19 +29,11 @@ pub async fn create_invite(
     let expires_at = Utc::now() + INVITE_LIFETIME;
 
     let mut transaction = state.pool.begin().await?;
-    members::authorize_and_lock(&mut transaction, claims, baby_id)
-        .await?
-        .ensure_owner()?;
-    queries::store_invite(
-        &mut transaction,
-        baby_id,
-        claims.user_id,
-        &code_hash,
-        expires_at,
-    )
-    .await?;
+    members::authorize_and_lock(&mut transaction, claims, baby_id).await?.ensure_owner()?;
+    queries::store_invite(&mut transaction, baby_id, claims.user_id, &code_hash, expires_at)
+        .await?;
     transaction.commit().await?;
-    Ok(Invite { code, expires_at })
+    Ok(Invite { code, expires_at: expires_at.into() })
 }
 
 pub async fn join_baby(state: &AppState, user_id: UserId, code: &JoinCode) -> ApiResult<Share> {
@@ -72,15 +64,8 @@ async fn redeem_invite(
 ) -> ApiResult<Share> {
     babies::queries::lock_baby(transaction, baby_id).await?;
     let current_members = members::queries::list_members(transaction, baby_id).await?;
-    if let Some(member) = current_members
-        .iter()
-        .find(|member| member.user_id == user_id)
-    {
-        return Ok(Share {
-            baby_id,
-            role: member.role,
-            joined_at: member.joined_at,
-        });
+    if let Some(member) = current_members.iter().find(|member| member.user_id == user_id) {
+        return Ok(Share { baby_id, role: member.role, joined_at: member.joined_at });
     }
     if !queries::delete_invite(transaction, code_hash).await? {
         return Err(ApiError::InvalidJoinCode);

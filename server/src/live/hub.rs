@@ -29,10 +29,7 @@ impl Hub {
             .entry(user_id)
             .or_insert_with(|| broadcast::Sender::new(SIGNAL_BUFFER_SIZE))
             .subscribe();
-        Subscription {
-            receiver,
-            _channel_guard: ChannelGuard { hub: self, user_id },
-        }
+        Subscription { receiver, _channel_guard: ChannelGuard { hub: self, user_id } }
     }
 
     pub fn send_to_user(&self, user_id: UserId, signal: Signal) {
@@ -75,10 +72,7 @@ struct ChannelGuard<'hub> {
 impl Drop for ChannelGuard<'_> {
     fn drop(&mut self) {
         let mut channels = self.hub.lock_channels();
-        if channels
-            .get(&self.user_id)
-            .is_some_and(|sender| sender.receiver_count() == 0)
-        {
+        if channels.get(&self.user_id).is_some_and(|sender| sender.receiver_count() == 0) {
             channels.remove(&self.user_id);
         }
     }

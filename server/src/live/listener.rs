@@ -28,9 +28,8 @@ pub async fn run_listener(state: web::Data<AppState>) {
 
 async fn listen_until_disconnected(state: &AppState) -> anyhow::Result<Infallible> {
     // The listener keeps its connection, so it does not take one from the request pool.
-    let pool = PgPoolOptions::new()
-        .max_connections(1)
-        .connect_lazy_with(state.config.database.clone());
+    let pool =
+        PgPoolOptions::new().max_connections(1).connect_lazy_with(state.config.database.clone());
     let mut listener = PgListener::connect_with(&pool).await?;
     listener.eager_reconnect(false);
     listener.listen(CHANNEL).await?;

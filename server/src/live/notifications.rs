@@ -11,13 +11,8 @@ pub const CHANNEL: &str = "napling_live";
 #[derive(Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Notification {
-    BabyChanged {
-        baby_id: BabyId,
-        user_ids: Vec<UserId>,
-    },
-    SessionRevoked {
-        user_id: UserId,
-    },
+    BabyChanged { baby_id: BabyId, user_ids: Vec<UserId> },
+    SessionRevoked { user_id: UserId },
 }
 
 /// Sends one notification per distinct baby, addressed to its current members.

@@ -43,9 +43,8 @@ struct Socket<'state> {
 impl Socket<'_> {
     async fn run_until_disconnect(&mut self) -> Result<Infallible, Disconnect> {
         let period = self.state.config.heartbeat_interval;
-        let claims = timeout(period, self.receive_claims())
-            .await
-            .map_err(|_| Disconnect::Timeout)??;
+        let claims =
+            timeout(period, self.receive_claims()).await.map_err(|_| Disconnect::Timeout)??;
 
         // Subscribing first leaves no gap in which a change or a logout could be missed.
         let mut subscription = self.state.hub.subscribe(claims.user_id);

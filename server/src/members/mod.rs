@@ -5,11 +5,11 @@ pub mod queries;
 pub mod routes;
 mod service;
 
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::ids::{BabyId, UserId};
+use crate::time::Timestamp;
 pub use access::{authorize, authorize_and_lock};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
@@ -26,7 +26,7 @@ pub enum Role {
 pub struct Share {
     pub baby_id: BabyId,
     pub role: Role,
-    pub joined_at: DateTime<Utc>,
+    pub joined_at: Timestamp,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -35,5 +35,5 @@ pub struct Member {
     pub user_id: UserId,
     pub email: String,
     pub role: Role,
-    pub joined_at: DateTime<Utc>,
+    pub joined_at: Timestamp,
 }

@@ -18,9 +18,7 @@ impl ReportFiles {
     /// Creates `directory` if needed and checks that it is writable.
     pub async fn open(directory: &Path) -> io::Result<Self> {
         fs::create_dir_all(directory).await?;
-        let files = Self {
-            directory: directory.to_owned(),
-        };
+        let files = Self { directory: directory.to_owned() };
         let probe_id = Uuid::new_v4().into();
         files.write_file(probe_id, &[]).await?;
         files.delete_file(probe_id).await?;

@@ -18,9 +18,7 @@ impl ReportFormat {
         match media_type.to_ascii_lowercase().as_str() {
             "application/pdf" => Ok(Self::Pdf),
             "text/csv" => Ok(Self::Csv),
-            _ => Err(ApiError::UnsupportedMediaType {
-                expected: "application/pdf or text/csv",
-            }),
+            _ => Err(ApiError::UnsupportedMediaType { expected: "application/pdf or text/csv" }),
         }
     }
 

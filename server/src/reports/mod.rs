@@ -7,11 +7,11 @@ mod queries;
 pub mod routes;
 mod service;
 
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::ids::ReportId;
+use crate::time::Timestamp;
 pub use files::ReportFiles;
 use format::ReportFormat;
 use queries::StoredReport;
@@ -25,8 +25,8 @@ pub struct Report {
     /// Anyone who has this link can download the file until `expiresAt`.
     url: String,
     size_bytes: i64,
-    created_at: DateTime<Utc>,
-    expires_at: DateTime<Utc>,
+    created_at: Timestamp,
+    expires_at: Timestamp,
 }
 
 impl Report {
@@ -36,8 +36,8 @@ impl Report {
             format: stored.format,
             url: format!("{public_url}/reports/{}", stored.link_token.to_hex()),
             size_bytes: stored.size_bytes,
-            created_at: stored.created_at,
-            expires_at: stored.expires_at,
+            created_at: stored.created_at.into(),
+            expires_at: stored.expires_at.into(),
         }
     }
 }

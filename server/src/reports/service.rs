@@ -1,6 +1,6 @@
 use actix_files::NamedFile;
 use anyhow::Context;
-use chrono::{SubsecRound, TimeDelta, Utc};
+use chrono::{TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::format::ReportFormat;
@@ -23,8 +23,7 @@ pub async fn create_report(
     content: &[u8],
 ) -> ApiResult<StoredReport> {
     format.validate_content(content)?;
-    // PostgreSQL stores microseconds, and the response must equal the listed report.
-    let created_at = Utc::now().trunc_subsecs(6);
+    let created_at = Utc::now();
     let report = StoredReport {
         id: Uuid::new_v4().into(),
         link_token: LinkToken::generate(),
@@ -36,14 +35,8 @@ pub async fn create_report(
 
     let mut transaction = state.pool.begin().await?;
     members::authorize_and_lock(&mut transaction, claims, baby_id).await?;
-    if queries::list_live_reports(&mut transaction, baby_id)
-        .await?
-        .len()
-        >= MAX_LIVE_REPORTS
-    {
-        return Err(ApiError::ReportLimitReached {
-            limit: MAX_LIVE_REPORTS,
-        });
+    if queries::list_live_reports(&mut transaction, baby_id).await?.len() >= MAX_LIVE_REPORTS {
+        return Err(ApiError::ReportLimitReached { limit: MAX_LIVE_REPORTS });
     }
     queries::insert_report(&mut transaction, baby_id, claims.user_id, &report).await?;
     state
@@ -59,14 +52,10 @@ pub async fn open_report(
     state: &AppState,
     link_token: LinkToken,
 ) -> ApiResult<(NamedFile, ReportFormat)> {
-    let (report_id, format) = queries::find_live_report(&state.pool, link_token)
-        .await?
-        .ok_or(ApiError::NotFound)?;
-    let file = state
-        .report_files
-        .open_file(report_id)
-        .await
-        .context("cannot open the report file")?;
+    let (report_id, format) =
+        queries::find_live_report(&state.pool, link_token).await?.ok_or(ApiError::NotFound)?;
+    let file =
+        state.report_files.open_file(report_id).await.context("cannot open the report file")?;
     Ok((file.ok_or(ApiError::NotFound)?, format))
 }
 
@@ -100,9 +89,6 @@ pub async fn purge_reports(state: &AppState) -> ApiResult<()> {
 /// Deletes files older than any live report, which a crash has left without a row.
 pub async fn delete_orphaned_files(state: &AppState) -> ApiResult<()> {
     let cutoff = Utc::now() - REPORT_LIFETIME;
-    let result = state
-        .report_files
-        .delete_files_modified_before(cutoff.into())
-        .await;
+    let result = state.report_files.delete_files_modified_before(cutoff.into()).await;
     Ok(result.context("cannot clean REPORT_DIRECTORY")?)
 }

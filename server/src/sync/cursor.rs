@@ -20,62 +20,58 @@ pub struct RevisionState {
 pub struct Cursor {
     epoch: Uuid,
     /// The client has every record up to this revision.
-    pub revision: i64,
-    /// The baby's revision when the client's first pull began. A record deleted by then never
-    /// reached the client undeleted, so the client does not need its tombstone.
-    initial_revision: i64,
+    revision: i64,
+    /// The client needs no tombstone up to this revision. During a first pull this is ahead of
+    /// `revision`, because a record deleted before that pull began never reaches the client live.
+    tombstone_revision: i64,
 }
 
 impl Cursor {
     /// The cursor for which a request's null cursor stands.
     pub fn start_first_pull(state: &RevisionState) -> Self {
-        Self {
-            epoch: state.epoch,
-            revision: 0,
-            initial_revision: state.revision,
-        }
+        Self { epoch: state.epoch, revision: 0, tombstone_revision: state.revision }
     }
 
     pub fn parse(input: &str) -> ApiResult<Self> {
         let parts: Vec<&str> = input.splitn(3, '.').collect();
-        let [epoch, revision, initial_revision] = parts[..] else {
+        let [epoch, revision, tombstone_revision] = parts[..] else {
             return Err(ApiError::InvalidCursor);
         };
         Ok(Self {
             epoch: Uuid::try_parse(epoch).map_err(|_| ApiError::InvalidCursor)?,
             revision: parse_revision(revision)?,
-            initial_revision: parse_revision(initial_revision)?,
+            tombstone_revision: parse_revision(tombstone_revision)?,
         })
     }
 
     pub fn validate(&self, state: &RevisionState) -> ApiResult<()> {
-        if self.epoch != state.epoch || self.highest_known_revision() > state.revision {
+        let highest_revision = self.revision.max(self.tombstone_revision);
+        if self.epoch != state.epoch || highest_revision > state.revision {
             return Err(ApiError::CursorConflict);
         }
         self.ensure_no_missed_tombstone(state.purged_revision)
     }
 
     pub fn ensure_no_missed_tombstone(&self, purged_revision: i64) -> ApiResult<()> {
-        if purged_revision > self.highest_known_revision() {
+        if purged_revision > self.tombstone_revision {
             return Err(ApiError::CursorExpired);
         }
         Ok(())
     }
 
-    fn highest_known_revision(&self) -> i64 {
-        self.revision.max(self.initial_revision)
+    pub fn revision(&self) -> i64 {
+        self.revision
+    }
+
+    pub fn advance_to(&mut self, revision: i64) {
+        self.revision = revision;
+        self.tombstone_revision = self.tombstone_revision.max(revision);
     }
 }
 
 impl fmt::Display for Cursor {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
-        write!(
-            formatter,
-            "{}.{}.{}",
-            self.epoch.simple(),
-            self.revision,
-            self.initial_revision
-        )
+        write!(formatter, "{}.{}.{}", self.epoch.simple(), self.revision, self.tombstone_revision)
     }
 }
 
@@ -90,18 +86,11 @@ fn parse_revision(input: &str) -> ApiResult<i64> {
 mod tests {
     use super::*;
 
-    const STATE: RevisionState = RevisionState {
-        epoch: Uuid::from_u128(7),
-        revision: 100,
-        purged_revision: 40,
-    };
+    const STATE: RevisionState =
+        RevisionState { epoch: Uuid::from_u128(7), revision: 100, purged_revision: 40 };
 
-    fn build_cursor(revision: i64, initial_revision: i64) -> Cursor {
-        Cursor {
-            epoch: STATE.epoch,
-            revision,
-            initial_revision,
-        }
+    fn build_cursor(revision: i64, tombstone_revision: i64) -> Cursor {
+        Cursor { epoch: STATE.epoch, revision, tombstone_revision }
     }
 
     #[test]
@@ -123,10 +112,7 @@ mod tests {
 
     #[test]
     fn is_expired_just_before_the_last_purged_tombstone() {
-        assert!(matches!(
-            build_cursor(39, 0).validate(&STATE),
-            Err(ApiError::CursorExpired)
-        ));
+        assert!(matches!(build_cursor(39, 0).validate(&STATE), Err(ApiError::CursorExpired)));
     }
 
     #[test]
@@ -136,9 +122,6 @@ mod tests {
 
     #[test]
     fn conflicts_when_ahead_of_the_counter() {
-        assert!(matches!(
-            build_cursor(101, 0).validate(&STATE),
-            Err(ApiError::CursorConflict)
-        ));
+        assert!(matches!(build_cursor(101, 0).validate(&STATE), Err(ApiError::CursorConflict)));
     }
 }

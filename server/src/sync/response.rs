@@ -44,10 +44,8 @@ impl SyncResponse {
             rejected,
         };
         // The page was read after the winners, so its version of a record is at least as new.
-        let mut winners_by_key: HashMap<_, _> = winners
-            .into_iter()
-            .map(|record| (record.key(), record))
-            .collect();
+        let mut winners_by_key: HashMap<_, _> =
+            winners.into_iter().map(|record| (record.key(), record)).collect();
         for record in page.records {
             winners_by_key.remove(&record.key());
             response.add_record(record);

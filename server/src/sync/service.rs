@@ -20,34 +20,28 @@ pub async fn sync_records(
 ) -> ApiResult<SyncResponse> {
     let connection = &mut *state.pool.acquire().await?;
     let revision_state = authorize_or_create_baby(connection, claims, &request).await?;
-    let ParsedRequest {
-        baby_id,
-        cursor,
-        records,
-        mut rejected,
-    } = request;
+    let ParsedRequest { baby_id, cursor, records, mut rejected } = request;
     let cursor = cursor.unwrap_or_else(|| Cursor::start_first_pull(&revision_state));
     cursor.validate(&revision_state)?;
 
     let mut winners = Vec::new();
     if !records.is_empty() {
-        let PushResult {
-            has_changes,
-            lost_ids,
-            over_limit_ids,
-        } = queries::push_records(connection, baby_id, &records)
-            .await?
-            .ok_or(ApiError::NotMember)?;
+        let PushResult { has_changes, lost_ids, over_limit_ids } =
+            queries::push_records(connection, baby_id, &records)
+                .await?
+                .ok_or(ApiError::NotMember)?;
         if has_changes {
             state.change_queue.push(baby_id);
         }
         if !lost_ids.is_empty() {
             winners = queries::find_records(connection, baby_id, &lost_ids).await?;
         }
-        rejected.extend(over_limit_ids.iter().map(|id| Rejection {
-            id: id.to_string(),
-            code: RejectionCode::RecordLimitReached,
-        }));
+        rejected.extend(
+            over_limit_ids.iter().map(|id| Rejection {
+                id: id.to_string(),
+                code: RejectionCode::RecordLimitReached,
+            }),
+        );
     }
 
     let page_size = MAX_RESPONSE_RECORDS.saturating_sub(winners.len());
@@ -86,7 +80,7 @@ async fn pull_page(
     page_size: usize,
 ) -> ApiResult<Page> {
     let changes =
-        queries::pull_changes(connection, baby_id, cursor.revision, page_size + 1).await?;
+        queries::pull_changes(connection, baby_id, cursor.revision(), page_size + 1).await?;
     // Checked again in the page's own snapshot, because a purge may have run since `validate`.
     cursor.ensure_no_missed_tombstone(changes.purged_revision)?;
 
@@ -94,11 +88,7 @@ async fn pull_page(
     let has_more = records.len() > page_size;
     records.truncate(page_size);
     if let Some(last_record) = records.last() {
-        cursor.revision = last_record.revision;
+        cursor.advance_to(last_record.revision);
     }
-    Ok(Page {
-        records,
-        cursor,
-        has_more,
-    })
+    Ok(Page { records, cursor, has_more })
 }

@@ -1,8 +1,9 @@
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 
-use super::records::{Document, RecordType, Timestamp, ValidRecord};
+use super::records::{Document, RecordType, ValidRecord};
 use crate::ids::{BabyId, RecordId};
+use crate::time::Timestamp;
 
 /// Counts the baby's profile and its tombstones too.
 const MAX_RECORDS_PER_BABY: i64 = 200_000;
@@ -115,10 +116,7 @@ pub async fn pull_changes(
     })
     .fetch_all(connection)
     .await?;
-    Ok(Changes {
-        records,
-        purged_revision,
-    })
+    Ok(Changes { records, purged_revision })
 }
 
 /// Returns the number of babies in the batch.

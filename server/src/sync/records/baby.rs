@@ -1,9 +1,10 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::fields::{BabyName, BoundedInt, CalendarDate, Timestamp};
+use super::fields::{BabyName, BoundedInt};
 use super::{Record, RecordHeader, RecordType, RejectionCode};
 use crate::ids::BabyId;
+use crate::time::{CalendarDate, Timestamp};
 
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -1,9 +1,10 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::fields::{BoundedInt, Timestamp, UtcOffsetMin};
+use super::fields::{BoundedInt, UtcOffsetMin};
 use super::{Record, RecordHeader, RecordType};
 use crate::ids::{BabyId, RecordId};
+use crate::time::Timestamp;
 
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -14,9 +14,9 @@ use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
 use crate::ids::{BabyId, RecordId};
+use crate::time::Timestamp;
 pub use baby::Baby;
 pub use feed::Feed;
-pub use fields::Timestamp;
 pub use sleep_session::SleepSession;
 
 /// The normalized JSON of a valid record, which is stored and returned without being parsed again.
@@ -84,10 +84,6 @@ impl ValidRecord {
         }
         record.validate()?;
         let document = serde_json::to_string(&record).expect("records have only string keys");
-        Ok(Self {
-            record_type: R::TYPE,
-            header,
-            document,
-        })
+        Ok(Self { record_type: R::TYPE, header, document })
     }
 }

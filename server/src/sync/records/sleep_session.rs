@@ -2,9 +2,10 @@ use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::fields::{Timestamp, UtcOffsetMin};
+use super::fields::UtcOffsetMin;
 use super::{Record, RecordHeader, RecordType, RejectionCode};
 use crate::ids::{BabyId, RecordId};
+use crate::time::Timestamp;
 
 const MAX_DURATION: TimeDelta = TimeDelta::hours(16);
 

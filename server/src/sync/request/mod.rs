@@ -1,5 +1,8 @@
 //! Turns the body of a sync into valid records and rejections.
 
+#[cfg(test)]
+mod property_tests;
+
 use std::collections::HashMap;
 
 use serde::Deserialize;
@@ -42,10 +45,7 @@ pub struct ParsedRequest {
 impl SyncRequest {
     pub fn parse(self) -> ApiResult<ParsedRequest> {
         if self.sessions.len() + self.feeds.len() > MAX_PUSHED_RECORDS {
-            return Err(ApiError::PayloadTooLarge {
-                limit: MAX_PUSHED_RECORDS,
-                unit: "records",
-            });
+            return Err(ApiError::PayloadTooLarge { limit: MAX_PUSHED_RECORDS, unit: "records" });
         }
         let mut parsed = ParsedRequest {
             baby_id: self.baby_id,
@@ -63,9 +63,7 @@ impl SyncRequest {
 
 impl ParsedRequest {
     pub fn find_baby_record(&self) -> Option<&ValidRecord> {
-        self.records
-            .iter()
-            .find(|record| record.record_type == RecordType::Baby)
+        self.records.iter().find(|record| record.record_type == RecordType::Baby)
     }
 
     fn add_records<R: Record>(
@@ -75,10 +73,7 @@ impl ParsedRequest {
         for json in raw_records {
             match ValidRecord::parse::<R>(&json, self.baby_id) {
                 Ok(record) => self.records.push(record),
-                Err(code) => self.rejected.push(Rejection {
-                    id: read_id(&json)?,
-                    code,
-                }),
+                Err(code) => self.rejected.push(Rejection { id: read_id(&json)?, code }),
             }
         }
         Ok(())
@@ -92,11 +87,9 @@ fn read_id(json: &RawValue) -> ApiResult<String> {
         id: String,
     }
 
-    serde_json::from_str(json.get())
-        .map(|IdField { id }| id)
-        .map_err(|_| {
-            ApiError::InvalidRequest("each record must be an object with a string id".to_owned())
-        })
+    serde_json::from_str(json.get()).map(|IdField { id }| id).map_err(|_| {
+        ApiError::InvalidRequest("each record must be an object with a string id".to_owned())
+    })
 }
 
 /// One upsert cannot write a row twice, so repeated ids are merged by the usual rule beforehand.
