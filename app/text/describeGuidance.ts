@@ -88,7 +88,7 @@ function describePhase({ phase, window }: RecentWakeState, now: Instant): string
 }
 
 /** The range as a duration, for when there is no wake to measure it from. */
-export function describeRangeAfterWaking(recommendation: Recommendation): GuidanceBody {
+function describeRangeAfterWaking(recommendation: Recommendation): GuidanceBody {
   return {
     label: NEXT_SLEEP_LABELS.nap,
     value: formatMinuteRange(recommendation.range),

@@ -1,8 +1,10 @@
-import type { DurationRange } from '../baseline';
+import { type DurationRange, getWidthMin } from '../baseline';
 import type { RecommendationModel } from '../records';
+import { getSum } from '../statistics';
+import type { Instant } from '../time';
 import { isWakeWindow } from './adaptiveModel';
 import type { WakeGap } from './history';
-import { memoizeByLog, type SleepLog } from './memoizeByLog';
+import type { SleepLog } from './memoizeByLog';
 import { estimateWakeWindow } from './recommendation';
 import { getNapSamples } from './samples';
 
@@ -14,10 +16,16 @@ export interface Outcome {
   gapMin: number;
 }
 
+export interface ModelAccuracy {
+  /** The fraction of naps that started inside the range. */
+  coverage: number;
+  meanWidthMin: number;
+}
+
 export interface RecentAccuracy {
   napCount: number;
   /** Null with fewer than `MIN_ACCURACY_NAP_COUNT` naps. */
-  coverageByModel: Record<RecommendationModel, number> | null;
+  byModel: Record<RecommendationModel, ModelAccuracy> | null;
 }
 
 /** Pairs each of `gaps` with the range that `model` gives from the sessions before it. */
@@ -41,19 +49,22 @@ export function isCovered(outcome: Outcome): boolean {
   return getDistanceOutsideMin(outcome) === 0;
 }
 
-function getCoverage(outcomes: readonly Outcome[]): number {
-  return outcomes.filter(isCovered).length / outcomes.length;
+function summarizeOutcomes(outcomes: readonly Outcome[]): ModelAccuracy {
+  return {
+    coverage: outcomes.filter(isCovered).length / outcomes.length,
+    meanWidthMin: getSum(outcomes.map(({ range }) => getWidthMin(range))) / outcomes.length,
+  };
 }
 
 /** How each model would have done for the naps of the 14 days before `now`. */
-export const computeRecentAccuracy = memoizeByLog((log, now): RecentAccuracy => {
+export function computeRecentAccuracy(log: SleepLog, now: Instant): RecentAccuracy {
   const gaps = getNapSamples(log.sessions, now).filter(isWakeWindow);
-  if (gaps.length < MIN_ACCURACY_NAP_COUNT) return { napCount: gaps.length, coverageByModel: null };
+  if (gaps.length < MIN_ACCURACY_NAP_COUNT) return { napCount: gaps.length, byModel: null };
   return {
     napCount: gaps.length,
-    coverageByModel: {
-      standard: getCoverage(replayModel(log, gaps, 'standard')),
-      adaptive: getCoverage(replayModel(log, gaps, 'adaptive')),
+    byModel: {
+      standard: summarizeOutcomes(replayModel(log, gaps, 'standard')),
+      adaptive: summarizeOutcomes(replayModel(log, gaps, 'adaptive')),
     },
   };
-});
+}

@@ -4,16 +4,16 @@ import type { BabyLog, ClosedSession, SleepKind, SleepSession } from '../records
 import { addMinutes, getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
 import { shiftSession } from '../travel';
 import { computeBedtimePattern, getBedtimeRange } from './bedtime';
-import { getLastEndedSession, MAX_GAP_MIN } from './history';
+import { getRecentlyEndedSession } from './history';
 import { computeUsualNapDuration } from './napDuration';
 import { getNightProgress, getNightWakingEnd, type NightProgress } from './night';
-import { computeRecommendation, type Recommendation } from './recommendation';
+import { computeRecommendation, getReferenceTime, type Recommendation } from './recommendation';
 import {
   DEFAULT_NIGHT_END_MINUTE,
   DEFAULT_NIGHT_START_MINUTE,
   EVENING_START_MINUTE,
 } from './timesOfDay';
-import { createWindow, getWindowPhase, truncateToMinute, type WindowPhase } from './window';
+import { createWindow, getWindowPhase, type WindowPhase } from './window';
 
 /** The toggle defaults to night from this long before the bedtime window opens. */
 const BEDTIME_TOGGLE_LEAD_MIN = 60;
@@ -81,7 +81,7 @@ function getAsleepState(log: BabyLog, session: SleepSession, now: Instant): Asle
 }
 
 function getNoRecentWakeState(log: BabyLog, now: Instant): NoRecentWakeState {
-  const recommendation = computeRecommendation(log, truncateToMinute(now));
+  const recommendation = computeRecommendation(log, getReferenceTime(log, now));
   return { type: 'noRecentWake', defaultKind: getKindByTimeOfDay(now), recommendation };
 }
 
@@ -138,7 +138,7 @@ function findBedtimeWindowState(
 export function getGuidanceState(log: BabyLog, now: Instant): GuidanceState {
   if (log.openSession) return getAsleepState(log, log.openSession, now);
 
-  const lastSession = getLastEndedSession(log.sessions, addMinutes(now, -MAX_GAP_MIN), now);
+  const lastSession = getRecentlyEndedSession(log.sessions, now);
   if (!lastSession) return getNoRecentWakeState(log, now);
 
   return (

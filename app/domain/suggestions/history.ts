@@ -62,6 +62,14 @@ export function getLastEndedSession(
     .reduce<ClosedSession | null>(selectLaterEnd, null);
 }
 
+/** The session that ended last, or null when none has ended in the last 8 hours. */
+export function getRecentlyEndedSession(
+  sessions: readonly SleepSession[],
+  now: Instant,
+): ClosedSession | null {
+  return getLastEndedSession(sessions, addMinutes(now, -MAX_GAP_MIN), now);
+}
+
 /**
  * The travel shift of the session that began last in the 24 hours up to `instant`. Adding it gives
  * the time of day where the baby is, so a partner in another time zone gets the same suggestions.

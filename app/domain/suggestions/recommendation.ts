@@ -3,11 +3,11 @@ import { type DurationRange, getBaseline, getMidpointMin, getWidthMin } from '..
 import type { RecommendationModel } from '../records';
 import type { Instant } from '../time';
 import { computeAdaptiveRange, isWakeWindow } from './adaptiveModel';
-import { getCurrentShiftMs } from './history';
+import { getCurrentShiftMs, getRecentlyEndedSession } from './history';
 import { memoizeByLog, type SleepLog } from './memoizeByLog';
 import { getNapSamples } from './samples';
 import { computeUnclampedRange, getClampBounds, shiftIntoBounds } from './standardModel';
-import { createWindow, roundRange } from './window';
+import { createWindow, roundRange, truncateToMinute } from './window';
 
 export interface WakeWindowEstimate {
   /** The model that gave `range`: `standard` while `adaptive` has too few samples. */
@@ -28,6 +28,11 @@ export interface Recommendation extends WakeWindowEstimate {
   windowEnd: Instant;
   centerMin: number;
   halfWidthMin: number;
+}
+
+/** The last wake, or the current minute when there is no recent wake. */
+export function getReferenceTime(log: SleepLog, now: Instant): Instant {
+  return getRecentlyEndedSession(log.sessions, now)?.end ?? truncateToMinute(now);
 }
 
 /** The likely time awake after `wake`. Sessions that start from `wake` on have no effect. */

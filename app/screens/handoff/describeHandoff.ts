@@ -1,0 +1,127 @@
+import type { AmountUnit } from '@/app/domain/amounts';
+import { getSessionsStartingIn } from '@/app/domain/logQueries';
+import type { BabyLog, SleepKind, SleepSession } from '@/app/domain/records';
+import { computeDayForecast } from '@/app/domain/suggestions/dayForecast';
+import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
+import {
+  getHistoryPeriod,
+  getLastEndedSession,
+  getLastFeed,
+} from '@/app/domain/suggestions/history';
+import {
+  addCalendarDays,
+  DAY_MS,
+  getDayStart,
+  getMinutesBetween,
+  type Instant,
+} from '@/app/domain/time';
+import { describeAge } from '@/app/text/describeAge';
+import { describeForecastEntry } from '@/app/text/describeForecast';
+import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatDuration } from '@/app/text/formatQuantity';
+import {
+  type ClockFormat,
+  formatRelativeDate,
+  formatTime,
+  formatTimeRange,
+} from '@/app/text/formatTime';
+import { describeFeed } from '@/app/text/labels';
+
+import { describeHandoffGuidance, type HandoffGuidanceText } from './describeHandoffGuidance';
+
+export interface EventText {
+  /** `10:55`. */
+  time: string;
+  /** `Yesterday`. Null for today. */
+  date: string | null;
+  /** `1 h 53 m ago`. Null from 24 hours on. */
+  elapsed: string | null;
+  /** `Bottle, 150 ml`. */
+  detail: string | null;
+}
+
+export interface SleepRowText {
+  key: string;
+  kind: SleepKind;
+  /** `09:30 – 10:55` or `Nap around 16:30`. */
+  text: string;
+  duration: string | null;
+}
+
+export interface HandoffText {
+  name: string;
+  age: string;
+  currentTime: string;
+  guidance: HandoffGuidanceText;
+  lastWake: EventText | null;
+  lastFeed: EventText | null;
+  naps: SleepRowText[];
+  forecast: SleepRowText[];
+}
+
+interface HandoffOptions {
+  now: Instant;
+  clockFormat: ClockFormat;
+  amountUnit: AmountUnit;
+}
+
+function describeEvent(
+  time: Instant,
+  detail: string | null,
+  { now, clockFormat }: HandoffOptions,
+): EventText {
+  return {
+    time: formatTime(time, clockFormat),
+    date: time < getDayStart(now) ? formatRelativeDate(time, now) : null,
+    elapsed: now - time < DAY_MS ? `${formatElapsed(time, now)} ago` : null,
+    detail,
+  };
+}
+
+function describeNap(
+  { id, kind, start, end }: SleepSession,
+  clockFormat: ClockFormat,
+): SleepRowText {
+  if (end === null) {
+    return {
+      key: id,
+      kind,
+      text: `Since ${formatTime(start, clockFormat)}`,
+      duration: 'still asleep',
+    };
+  }
+  const duration = formatDuration(getMinutesBetween(start, end));
+  return { key: id, kind, text: formatTimeRange({ start, end }, clockFormat), duration };
+}
+
+function describeNapsToday(log: BabyLog, { now, clockFormat }: HandoffOptions): SleepRowText[] {
+  const dayStart = getDayStart(now);
+  return getSessionsStartingIn(log.sessions, { start: dayStart, end: addCalendarDays(dayStart, 1) })
+    .filter(({ kind }) => kind === 'nap')
+    .map((nap) => describeNap(nap, clockFormat));
+}
+
+function describeRestOfToday(log: BabyLog, { now, clockFormat }: HandoffOptions): SleepRowText[] {
+  return computeDayForecast(log, now).map((entry) => {
+    const { label, time, duration } = describeForecastEntry(entry, clockFormat);
+    return { key: String(entry.start), kind: entry.kind, text: `${label} ${time}`, duration };
+  });
+}
+
+/** Everything that Handoff shows or sends, apart from the note. */
+export function describeHandoff(log: BabyLog, options: HandoffOptions): HandoffText {
+  const { now, clockFormat, amountUnit } = options;
+  const historyStart = getHistoryPeriod(now).start;
+  const lastSession = getLastEndedSession(log.sessions, historyStart, now);
+  const lastFeed = getLastFeed(log.feeds, historyStart, now);
+  return {
+    name: log.baby.name,
+    age: describeAge(log.baby, now),
+    currentTime: formatTime(now, clockFormat),
+    guidance: describeHandoffGuidance(getGuidanceState(log, now), now, clockFormat),
+    lastWake: lastSession && describeEvent(lastSession.end, null, options),
+    lastFeed: lastFeed && describeEvent(lastFeed.time, describeFeed(lastFeed, amountUnit), options),
+    naps: describeNapsToday(log, options),
+    forecast: describeRestOfToday(log, options),
+  };
+}

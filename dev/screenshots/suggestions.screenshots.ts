@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, pressButton } from '@/dev/playwright/openPreview';
+
+import { defineScreenshot } from './defineScreenshot';
+
+async function openHowItWorks(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'How it works');
+}
+
+async function openDisclaimer(page: Page): Promise<void> {
+  await openHowItWorks(page);
+  await page
+    .getByText(/neither sleep training/)
+    .last()
+    .scrollIntoViewIfNeeded();
+}
+
+async function openSuggestions(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Suggestions/);
+}
+
+defineScreenshot('how-it-works', { scenario: 'upcoming' }, openHowItWorks);
+defineScreenshot('how-it-works-disclaimer', { scenario: 'adaptive', clock: '12h' }, openDisclaimer);
+defineScreenshot('how-it-works-nothing-logged', { scenario: 'first-launch' }, openHowItWorks);
+defineScreenshot('how-it-works-clamped', { scenario: 'premature' }, openHowItWorks);
+defineScreenshot(
+  'how-it-works-large-text',
+  { scenario: 'long-name', hasLargeText: true },
+  openHowItWorks,
+);
+
+defineScreenshot('suggestions-standard', { scenario: 'upcoming' }, openSuggestions);
+defineScreenshot('suggestions-adaptive', { scenario: 'adaptive' }, openSuggestions);
+defineScreenshot(
+  'suggestions-large-text',
+  { scenario: 'adaptive', hasLargeText: true },
+  openSuggestions,
+);
+defineScreenshot('suggestions-too-few-naps', { scenario: 'first-launch' }, async (page) => {
+  await openSuggestions(page);
+  await page.getByRole('switch', { name: /own rhythm/ }).click();
+});
