@@ -15,6 +15,16 @@ export class FakeFileSharing implements FileSharing {
     return this.writeTextFile(name, 'application/pdf', html);
   }
 
+  readText({ uri }: ExportedFile): string {
+    const text = this.contents.get(uri);
+    if (text === undefined) throw new Error(`no file exists at ${uri}`);
+    return text;
+  }
+
+  async readBytes(file: ExportedFile): Promise<Uint8Array> {
+    return new TextEncoder().encode(this.readText(file));
+  }
+
   async shareFile(file: ExportedFile): Promise<void> {
     this.sharedFiles.push(file);
   }
