@@ -1,0 +1,31 @@
+import { getMedian } from '../statistics';
+import { type Instant, setMinuteOfDay } from '../time';
+import { getWallClockMinute } from './dayRange';
+import type { NightSummary } from './daySummary';
+
+const MIN_NIGHT_COUNT = 3;
+const ROUNDING_STEP_MIN = 5;
+
+/** A time is usual when this share of the nights lies within `MAX_DEVIATION_MIN` of it. */
+const MIN_AGREEING_SHARE = 2 / 3;
+const MAX_DEVIATION_MIN = 45;
+
+/** A date on which no time zone changes its clock, so that every time of day exists. */
+const REFERENCE_DAY = Date.UTC(2025, 0, 15);
+
+/**
+ * The median time of day at which `nights` started or ended, to 5 minutes. The result's date has no
+ * meaning. Null when the nights are too few, or too far apart to have a usual time.
+ */
+export function getUsualTime(
+  nights: readonly NightSummary[],
+  edge: 'start' | 'end',
+): Instant | null {
+  const minutes = nights.map((night) => getWallClockMinute(night.dayStart, night[edge]));
+  const median = getMedian(minutes);
+  if (median === null || nights.length < MIN_NIGHT_COUNT) return null;
+
+  const agreeing = minutes.filter((minute) => Math.abs(minute - median) <= MAX_DEVIATION_MIN);
+  if (agreeing.length / nights.length < MIN_AGREEING_SHARE) return null;
+  return setMinuteOfDay(REFERENCE_DAY, Math.round(median / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN);
+}
