@@ -21,6 +21,8 @@ export interface Settings {
   selectedBabyId: string | null;
   /** Keyed by baby id. */
   handoffNotes: Record<string, string>;
+  /** How many quarantined values the user has been told about. */
+  acknowledgedQuarantineCount: number;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -31,4 +33,5 @@ export const DEFAULT_SETTINGS: Settings = {
   amountUnit: null,
   selectedBabyId: null,
   handoffNotes: {},
+  acknowledgedQuarantineCount: 0,
 };

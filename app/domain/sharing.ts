@@ -26,4 +26,6 @@ export interface Share extends Membership {
   lastSyncedAt: Instant | null;
   /** The user left or was removed, or the server's copy was erased. */
   isGone: boolean;
+  /** Only with `isGone`: the user knows, and keeps the baby on this phone alone. */
+  isKeptLocal?: boolean;
 }

@@ -70,6 +70,7 @@ export const settingsSchema = z.object({
   theme: z.enum(THEME_SETTINGS),
   amountUnit: z.nullable(z.enum(AMOUNT_UNITS)),
   selectedBabyId: z.nullable(z.string()),
+  acknowledgedQuarantineCount: z.int(),
   handoffNotes: z.record(
     z.string(),
     z.string().check(
@@ -95,6 +96,7 @@ export const shareSchema = z.nullable(
     cursor: z.nullable(z.string()),
     lastSyncedAt: optionalNumber,
     isGone: z.boolean(),
+    isKeptLocal: z.optional(z.boolean()),
   }),
 );
 

@@ -53,6 +53,8 @@ export interface SyncStore {
   shareBaby(babyId: string, userId: string): Promise<string>;
   /** After a 403, leaving, or erasing the server's copy. The local copy stays. */
   markShareGone(babyId: string): Promise<void>;
+  /** As `markShareGone`, and records that the user keeps the baby on this phone alone. */
+  keepBabyLocal(babyId: string): Promise<void>;
   /** Adds one baby's sessions and feeds to another's outbox, and removes it from the phone. */
   moveEntries(sourceBabyId: string, targetBabyId: string): Promise<void>;
 

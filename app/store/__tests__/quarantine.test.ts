@@ -37,6 +37,16 @@ test('later writes and a second failure leave a quarantined value intact', async
   expect(store.keyValueStore.values.get(`quarantine/${JANUARY_KEY}/0`)).toBe(TRUNCATED_TEXT);
 });
 
+test('removing a baby removes its quarantined values and their acknowledgement', async () => {
+  const store = await openDamagedStore(JANUARY_KEY);
+  await store.actions.updateSettings({ acknowledgedQuarantineCount: 1 });
+  await store.actions.removeBaby(BABY_ID);
+  expect(store.getState()).toMatchObject({
+    quarantinedCount: 0,
+    settings: { acknowledgedQuarantineCount: 0 },
+  });
+});
+
 test('keeps a damaged value in place when it cannot be copied', async () => {
   const store = await seedDamagedStore(JANUARY_KEY, TRUNCATED_TEXT);
   store.keyValueStore.failWrites();

@@ -9,7 +9,7 @@ import { createPendingEntry } from '@/app/storage/entries';
 
 import type { ActionContext } from '../ActionContext';
 import { createFirstVersion, createNextVersion } from './recordVersions';
-import { selectBaby, setHandoffNote } from './settingsActions';
+import { selectBaby, setHandoffNote, updateSettings } from './settingsActions';
 
 type BabyPatch = Partial<BabyProfile & Pick<Baby, 'useAdjustedAge' | 'recommendationModel'>>;
 
@@ -58,6 +58,12 @@ export async function updateBaby(
 
 /** Removes the baby from this phone only: no tombstones are written. */
 export async function removeBaby(context: ActionContext, babyId: string): Promise<void> {
+  const { database } = context;
   await setHandoffNote(context, babyId, '');
-  await context.database.removeBaby(babyId);
+  await database.removeBaby(babyId);
+  // The baby's quarantined values are gone too. A count left too high would hide the next one.
+  const quarantinedCount = database.countQuarantined();
+  if (database.settings.value.acknowledgedQuarantineCount > quarantinedCount) {
+    await updateSettings(context, { acknowledgedQuarantineCount: quarantinedCount });
+  }
 }

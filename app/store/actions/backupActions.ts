@@ -7,11 +7,12 @@ import type { ActionContext } from '../ActionContext';
 import { putNewerRecords } from './recordVersions';
 import { updateSettings } from './settingsActions';
 
-/** The records that a restore added or replaced. Tombstones are not counted. */
+/** The records that a restore added or replaced. */
 export interface RestoreSummary {
-  babyCount: number;
   sessionCount: number;
   feedCount: number;
+  /** Profiles and tombstones. */
+  otherCount: number;
 }
 
 export function createBackup({ database, now }: ActionContext): Backup {
@@ -31,17 +32,14 @@ export function createBackup({ database, now }: ActionContext): Backup {
  */
 function restoreSettings(context: ActionContext, settings: Settings): Promise<void> {
   const { database } = context;
-  const { storageMode, handoffNotes } = database.settings.value;
+  const { storageMode, acknowledgedQuarantineCount, handoffNotes } = database.settings.value;
   const hasBaby = database.getBabies().some(({ profile }) => profile.value);
   return updateSettings(context, {
     ...(hasBaby ? {} : settings),
     storageMode,
+    acknowledgedQuarantineCount,
     handoffNotes: { ...settings.handoffNotes, ...handoffNotes },
   });
-}
-
-function countLiveRecords(records: readonly VersionedRecord[]): number {
-  return records.filter((record) => !record.deleted).length;
 }
 
 /** Merges by id and keeps the newer version. After a failed write, a repeat stores the rest. */
@@ -50,15 +48,18 @@ export async function restoreBackup(
   backup: Backup,
 ): Promise<RestoreSummary> {
   await restoreSettings(context, backup.settings);
-  const summary = { babyCount: 0, sessionCount: 0, feedCount: 0 };
+  const summary = { sessionCount: 0, feedCount: 0, otherCount: 0 };
+  const countRecords = (field: keyof RestoreSummary, records: VersionedRecord[]): void => {
+    for (const { deleted } of records) summary[deleted ? 'otherCount' : field] += 1;
+  };
   for (const baby of backup.babies) {
     const storage = context.database.getOrCreateBaby(baby.id);
     const sessions = backup.sessions.filter(({ babyId }) => babyId === baby.id);
     const feeds = backup.feeds.filter(({ babyId }) => babyId === baby.id);
-    summary.sessionCount += countLiveRecords(await putNewerRecords(storage.sessions, sessions));
-    summary.feedCount += countLiveRecords(await putNewerRecords(storage.feeds, feeds));
+    countRecords('sessionCount', await putNewerRecords(storage.sessions, sessions));
+    countRecords('feedCount', await putNewerRecords(storage.feeds, feeds));
     // The profile is written last, so that a new baby never appears with part of its history.
-    summary.babyCount += countLiveRecords(await putNewerRecords(storage.profile, [baby]));
+    countRecords('otherCount', await putNewerRecords(storage.profile, [baby]));
   }
   return summary;
 }

@@ -8,9 +8,16 @@ import { bindActions } from '../bindActions';
 import type { AppState } from '../state';
 import { applyIncomingChanges, restartPull } from './pullActions';
 import { getOutgoingChanges, getRejectedRecords, restartPush } from './pushActions';
-import { markShareGone, moveEntries, saveMembership, setAccount, shareBaby } from './shareActions';
+import {
+  keepBabyLocal,
+  markShareGone,
+  moveEntries,
+  saveMembership,
+  setAccount,
+  shareBaby,
+} from './shareActions';
 
-const ACTIONS = { updateSettings, setAccount, saveMembership, markShareGone };
+const ACTIONS = { updateSettings, setAccount, saveMembership, markShareGone, keepBabyLocal };
 
 const FULL_HISTORY_ACTIONS = {
   shareBaby,

@@ -29,6 +29,10 @@ export async function markShareGone({ database }: ActionContext, babyId: string)
   await database.findBaby(babyId)?.updateShare({ isGone: true });
 }
 
+export async function keepBabyLocal({ database }: ActionContext, babyId: string): Promise<void> {
+  await database.findBaby(babyId)?.updateShare({ isGone: true, isKeptLocal: true });
+}
+
 async function copyHistory(source: BabyStorage, target: BabyStorage): Promise<void> {
   const { babyId } = target;
   const sessions = getAllRecords(source.sessions).map((session) => ({ ...session, babyId }));

@@ -12,7 +12,7 @@ test('a new phone gets every record back, with its own updatedAt and its tombsto
   const backup = await createBackup({ sessions, feeds: [buildFeed('10:05')] });
   const store = await openTestStore({ babies: [] });
   const summary = await store.actions.restoreBackup(backup);
-  expect(summary).toEqual({ babyCount: 1, sessionCount: 1, feedCount: 1 });
+  expect(summary).toEqual({ sessionCount: 1, feedCount: 1, otherCount: 2 });
   expect(await store.actions.createBackup()).toEqual({ ...backup, sessions });
 });
 

@@ -46,6 +46,13 @@ test('a share that is gone keeps its local copy', async () => {
   });
 });
 
+test('the choice to keep a baby on this phone survives a restart', async () => {
+  const store = await openSyncedTestStore();
+  await store.sync.keepBabyLocal(BABY_ID);
+  const { shares } = (await store.restartApp()).getState();
+  expect(shares[BABY_ID]).toMatchObject({ isGone: true, isKeptLocal: true });
+});
+
 test('sharing a baby for the first time keeps its id and marks everything pending', async () => {
   const store = await openTestStore({ sessions: [nap], feeds: [feed], syncStatus: 'synced' });
   expect(await store.sync.shareBaby(BABY_ID, 'user-1')).toBe(BABY_ID);
