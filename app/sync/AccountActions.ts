@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/app/api/ApiClient';
 
 import type { SessionToken } from './SessionToken';
-import { isSyncOn } from './syncSelectors';
+import { getLiveShare, isSyncOn } from './syncSelectors';
 import type { SyncStore } from './SyncStore';
 
 /** Signing in and out. None of these changes a record on the phone. */
@@ -31,6 +31,10 @@ export class AccountActions {
   async deleteAccount(): Promise<void> {
     await this.api.deleteAccount();
     await this.sessionToken.deleteToken();
+    const state = this.store.getState();
+    for (const babyId of Object.keys(state.shares)) {
+      if (getLiveShare(state, babyId)) await this.store.markShareGone(babyId);
+    }
     await this.signOut();
   }
 

@@ -2,7 +2,7 @@ import type { ApiClient } from '@/app/api/ApiClient';
 import { ApiError, getApiErrorCode } from '@/app/api/ApiError';
 import type { JoinResponse, SharedBaby } from '@/app/api/schemas';
 
-import { getLiveShare, getUnsharedBabyIds } from './syncSelectors';
+import { getLiveShare, getUnsharedLogs } from './syncSelectors';
 import type { SyncStore } from './SyncStore';
 
 /** Chooses which babies sync. The sync loop follows the store and does the transfers. */
@@ -14,7 +14,7 @@ export class SharingActions {
 
   /** Works offline. Uploads the babies that no account has uploaded before, and no others. */
   async turnOnSync(): Promise<void> {
-    for (const babyId of getUnsharedBabyIds(this.store.getState())) await this.uploadBaby(babyId);
+    for (const { baby } of getUnsharedLogs(this.store.getState())) await this.uploadBaby(baby.id);
     await this.store.updateSettings({ storageMode: 'sync' });
   }
 
@@ -77,7 +77,7 @@ export class SharingActions {
       // An earlier attempt whose response was lost has already ended the share.
       if (getApiErrorCode(error) !== 'notMember') throw error;
     });
-    await this.store.markShareGone(babyId);
+    await this.store.keepBabyLocal(babyId);
   }
 
   private requireUserId(): string {

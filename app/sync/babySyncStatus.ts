@@ -35,7 +35,7 @@ export function getBabySyncStatus(
   const share = state.shares[babyId];
   if (state.settings.storageMode === 'local') return { type: 'deviceOnly' };
   if (!state.account || isTokenMissing) return { type: 'signInRequired' };
-  if (!share) return { type: 'notUploaded' };
+  if (!share || share.isKeptLocal) return { type: 'notUploaded' };
   if (share.userId !== state.account.userId) return { type: 'otherAccount' };
   if (share.isGone) return { type: 'shareGone' };
 

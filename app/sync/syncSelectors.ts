@@ -1,3 +1,4 @@
+import type { BabyLog } from '@/app/domain/records';
 import type { Share } from '@/app/domain/sharing';
 
 import type { SyncStoreState } from './SyncStore';
@@ -22,8 +23,8 @@ export function getSyncedBabyIds(state: SyncStoreState): string[] {
 }
 
 /** The babies that no account has uploaded from this phone. */
-export function getUnsharedBabyIds({ logs, shares }: SyncStoreState): string[] {
-  return logs.map(({ baby }) => baby.id).filter((babyId) => !shares[babyId]);
+export function getUnsharedLogs({ logs, shares }: SyncStoreState): BabyLog[] {
+  return logs.filter(({ baby }) => !shares[baby.id]);
 }
 
 export function getPendingCount(state: SyncStoreState, babyId: string): number {

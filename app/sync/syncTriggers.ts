@@ -6,7 +6,7 @@ import type { SyncActivityStore } from './syncActivity';
 import {
   getPendingCount,
   getSyncedBabyIds,
-  getUnsharedBabyIds,
+  getUnsharedLogs,
   isBabySyncOn,
   isSyncOn,
 } from './syncSelectors';
@@ -31,10 +31,11 @@ function hasNewWork(state: SyncStoreState, previous: SyncStoreState): boolean {
 /** A baby that is added while sync is on is uploaded without a further question. */
 function shareAddedBabies(store: SyncStore, state: SyncStoreState, previous: SyncStoreState): void {
   if (!state.account || !isSyncOn(previous) || !isSyncOn(state)) return;
-  const previousIds = getUnsharedBabyIds(previous);
-  for (const babyId of getUnsharedBabyIds(state).filter((id) => !previousIds.includes(id))) {
+  const previousIds = previous.logs.map(({ baby }) => baby.id);
+  for (const { baby } of getUnsharedLogs(state)) {
+    if (previousIds.includes(baby.id)) continue;
     // After a failed write the baby shows as being on this phone only, with an offer to upload it.
-    store.shareBaby(babyId, state.account.userId).catch(() => undefined);
+    store.shareBaby(baby.id, state.account.userId).catch(() => undefined);
   }
 }
 

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ListSection } from '@/app/components/ListSection';
+import { StackScreen } from '@/app/components/StackScreen';
+import { Button } from '@/app/components/ui/Button';
+import { useAppState } from '@/app/hooks/useAppState';
+import { useSelectedLog } from '@/app/hooks/useSelectedLog';
+import { useIsSignedIn } from '@/app/hooks/useSync';
+import { useAppNavigation } from '@/app/screens/routes';
+
+import { JoinRow } from './partner/JoinRow';
+import { SharedLogView } from './partner/SharedLogView';
+import { SharingIntroduction } from './partner/SharingIntroduction';
+import { SyncStatusCard } from './parts/SyncStatusCard';
+import { useIsBabyOnServer } from './parts/useAccountQueries';
+
+export function PartnerScreen(): ReactElement {
+  const { navigate } = useAppNavigation();
+  const { baby } = useSelectedLog();
+  const isOnServer = useIsBabyOnServer(baby.id);
+  const isSignedIn = useIsSignedIn();
+  const isDeviceOnly = useAppState((state) => state.settings.storageMode === 'local');
+  if (isOnServer) return <SharedLogView key={baby.id} baby={baby} />;
+
+  return (
+    <StackScreen
+      title="Partner"
+      footer={
+        isDeviceOnly && (
+          <Button
+            label="Turn on sync to invite"
+            onPress={() => navigate(isSignedIn ? 'Storage' : 'SignIn')}
+          />
+        )
+      }
+    >
+      <SharingIntroduction />
+      {!isDeviceOnly && <SyncStatusCard baby={baby} />}
+      <ListSection>
+        <JoinRow />
+      </ListSection>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { StackScreen } from '@/app/components/StackScreen';
+import { Button } from '@/app/components/ui/Button';
+import { useAppState } from '@/app/hooks/useAppState';
+import { useSelectedLog } from '@/app/hooks/useSelectedLog';
+import { useAppNavigation } from '@/app/screens/routes';
+
+import { AccountSection } from './storage/AccountSection';
+import { StorageModeSection } from './storage/StorageModeSection';
+import { SyncSections } from './storage/SyncSections';
+
+export function StorageScreen(): ReactElement {
+  const { navigate } = useAppNavigation();
+  const { baby } = useSelectedLog();
+  const storageMode = useAppState((state) => state.settings.storageMode);
+  return (
+    <StackScreen title="Storage">
+      {storageMode === 'sync' && <SyncSections selectedBaby={baby} />}
+      <StorageModeSection />
+      <AccountSection baby={baby} />
+      <Button
+        variant="link"
+        icon="lock-closed-outline"
+        label="About your privacy"
+        onPress={() => navigate('Privacy')}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+import type { Invite } from '@/app/api/schemas';
+import { Card } from '@/app/components/ui/Card';
+import { Text } from '@/app/components/ui/Text';
+import { useClockFormat } from '@/app/hooks/useFormats';
+import { formatTime } from '@/app/text/formatTime';
+
+import { formatJoinCode } from '../codes';
+
+export function InviteCard({ invite: { code, expiresAt } }: { invite: Invite }): ReactElement {
+  const expiryText = `${format(expiresAt, 'EEEE')} at ${formatTime(expiresAt, useClockFormat())}`;
+  return (
+    <Card className="items-center gap-2 px-4 py-6">
+      <Text variant="label" tone="muted">
+        Invite code
+      </Text>
+      <Text
+        selectable
+        aria-label={[...code].join(' ')}
+        variant="hero"
+        tone="accentText"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {formatJoinCode(code)}
+      </Text>
+      <Text variant="strong" className="text-center">{`Works once, until ${expiryText}`}</Text>
+      <Text variant="detail" tone="muted" className="text-center">
+        Your partner enters it in Napling under “Join or sign in”. They can then see and edit the
+        whole log.
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { LinkRow } from '@/app/components/ListRow';
+import { useAppNavigation } from '@/app/screens/routes';
+
+export function JoinRow(): ReactElement {
+  const { navigate } = useAppNavigation();
+  return (
+    <LinkRow
+      icon="enter"
+      label="Join or sign in"
+      description="For an invite code that someone sent you"
+      onPress={() => navigate('JoinOrSignIn')}
+    />
+  );
+}

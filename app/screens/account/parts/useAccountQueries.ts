@@ -1,0 +1,40 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Member, SharedBaby } from '@/app/api/schemas';
+import { useAppState } from '@/app/hooks/useAppState';
+import { useIsSignedIn, useSync } from '@/app/hooks/useSync';
+import { getSyncedBabyIds, isBabySyncOn, isSyncOn } from '@/app/sync/syncSelectors';
+
+/** Whether the baby syncs and the server has answered for it at least once. */
+export function useIsBabyOnServer(babyId: string): boolean {
+  const hasCursor = useAppState(
+    (state) => isBabySyncOn(state, babyId) && state.shares[babyId]?.cursor !== null,
+  );
+  return useIsSignedIn() && hasCursor;
+}
+
+export function useMembers(babyId: string, refetchIntervalMs?: number): UseQueryResult<Member[]> {
+  const { api } = useSync();
+  return useQuery({
+    queryKey: ['members', babyId],
+    queryFn: () => api.listMembers(babyId),
+    enabled: useIsBabyOnServer(babyId),
+    refetchInterval: refetchIntervalMs,
+  });
+}
+
+/** Refreshes the user's roles while sync is on. Returns the account's babies that the phone lacks. */
+export function useRefreshedShares(): SharedBaby[] {
+  const { sharing } = useSync();
+  const userId = useAppState((state) => state.account?.userId);
+  const syncedBabyIds = useAppState(useShallow(getSyncedBabyIds));
+  const isSignedIn = useIsSignedIn();
+  const isEnabled = useAppState(isSyncOn) && isSignedIn;
+  const { data = [] } = useQuery({
+    queryKey: ['shares', userId, syncedBabyIds],
+    queryFn: () => sharing.refreshShares(),
+    enabled: isEnabled,
+  });
+  return isEnabled ? data : [];
+}
