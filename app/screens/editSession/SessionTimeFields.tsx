@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { DateTimeButton } from '@/app/components/DateTimeButton';
+import { DateTimeField } from '@/app/components/DateTimeField';
+import { Field } from '@/app/components/ui/Field';
+import {
+  getShownNow,
+  getShownTimes,
+  type SessionDraft,
+  setEnd,
+  setStart,
+} from '@/app/domain/drafts/sessionDraft';
+import type { Instant } from '@/app/domain/time';
+import type { SessionErrors } from '@/app/domain/validation/validateSession';
+import { useClockFormat } from '@/app/hooks/useFormats';
+import { describeSessionErrors } from '@/app/text/validationMessages';
+
+interface SessionTimeFieldsProps {
+  draft: SessionDraft;
+  errors: SessionErrors | null;
+  now: Instant;
+  onChange(draft: SessionDraft): void;
+}
+
+export function SessionTimeFields({
+  draft,
+  errors,
+  now,
+  onChange,
+}: SessionTimeFieldsProps): ReactElement {
+  const { start, end } = getShownTimes(draft);
+  const messages = describeSessionErrors(errors, useClockFormat());
+  const isStartInOverlap = (errors?.overlap?.start ?? Infinity) <= draft.fields.start;
+  const overlapField = isStartInOverlap || end === null ? 'start' : 'end';
+  const fieldErrors = messages.overlap ? { [overlapField]: messages.overlap } : messages;
+
+  return (
+    <>
+      <DateTimeField
+        label="Start"
+        value={start}
+        now={now}
+        error={fieldErrors.start}
+        onChange={(picked) => onChange(setStart(draft, picked, now))}
+      />
+      {end === null ? (
+        <Field label="End" hint="Choose a time if this sleep is over.">
+          <DateTimeButton
+            label="End time"
+            mode="time"
+            value={getShownNow(draft, now)}
+            text="Still asleep"
+            onChange={(value) => onChange(setEnd(draft, { part: 'time', value }, now))}
+          />
+        </Field>
+      ) : (
+        <DateTimeField
+          label="End"
+          value={end}
+          now={now}
+          error={fieldErrors.end}
+          onChange={(picked) => onChange(setEnd(draft, picked, now))}
+        />
+      )}
+    </>
+  );
+}

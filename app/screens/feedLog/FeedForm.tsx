@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { DateTimeField } from '@/app/components/DateTimeField';
+import { FormActions } from '@/app/components/FormActions';
+import { PickerField } from '@/app/components/picker/PickerField';
+import { StackScreen } from '@/app/components/StackScreen';
+import { TravelNotice } from '@/app/components/TravelNotice';
+import { UnsavedChangesGuard } from '@/app/components/UnsavedChangesGuard';
+import { type BabyLog, FEED_TYPES } from '@/app/domain/records';
+import type { Instant } from '@/app/domain/time';
+import { useAmountUnit } from '@/app/hooks/useFormats';
+import type { StackRoutes } from '@/app/screens/routes';
+import { FEED_TYPE_LABELS } from '@/app/text/labels';
+import { describeFeedErrors } from '@/app/text/validationMessages';
+
+import { AmountUnitControl } from './AmountUnitControl';
+import { getShownTime, setTime } from './feedDraft';
+import { LastFeedCard } from './LastFeedCard';
+import { QuantityFields } from './QuantityFields';
+import { useFeedForm } from './useFeedForm';
+
+const TYPE_OPTIONS = FEED_TYPES.map((value) => ({ value, label: FEED_TYPE_LABELS[value] }));
+
+interface FeedFormProps {
+  log: BabyLog;
+  params: StackRoutes['FeedLog'];
+  now: Instant;
+}
+
+export function FeedForm({ log, params, now }: FeedFormProps): ReactElement {
+  const form = useFeedForm(log, params, now);
+  const { feed, previousFeeds, draft, changeDraft } = form;
+  const messages = describeFeedErrors(form.errors, useAmountUnit());
+
+  return (
+    <StackScreen
+      title={feed ? 'Edit feed' : 'Log a feed'}
+      headerAction={<AmountUnitControl />}
+      footer={
+        <FormActions onSave={form.saveDraft} onDelete={feed && (() => form.deleteFeed(feed))} />
+      }
+    >
+      {previousFeeds && (
+        <LastFeedCard babyName={log.baby.name} previousFeeds={previousFeeds} now={now} />
+      )}
+      <PickerField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={draft.type}
+        onChange={(type) => changeDraft({ type })}
+      />
+      <QuantityFields
+        draft={draft}
+        lastFeed={previousFeeds?.lastFeed}
+        amountError={messages.amountMl}
+        durationError={messages.durationMin}
+        onChange={changeDraft}
+      />
+      <DateTimeField
+        label="When"
+        controlName="Feed"
+        value={getShownTime(draft)}
+        now={now}
+        error={messages.time}
+        onChange={(picked) => changeDraft(setTime(draft, picked, now))}
+      />
+      {draft.travelOffsetMin !== null && <TravelNotice />}
+      <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.isSaved} />
+    </StackScreen>
+  );
+}
