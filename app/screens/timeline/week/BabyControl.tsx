@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { SegmentedControl } from '@/app/components/ui/SegmentedControl';
+import { useActions, useAppState } from '@/app/hooks/useAppState';
+import { useSave } from '@/app/hooks/useSave';
+
+/** Switches between several babies. Renders nothing for one. */
+export function BabyControl({ selectedBabyId }: { selectedBabyId: string }): ReactElement | null {
+  const logs = useAppState((state) => state.logs);
+  const actions = useActions();
+  const save = useSave();
+
+  if (logs.length < 2) return null;
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      className="grow-0 rounded-full"
+      contentContainerClassName="grow"
+    >
+      <SegmentedControl
+        label="Baby"
+        options={logs.map(({ baby }) => ({ value: baby.id, label: baby.name }))}
+        value={selectedBabyId}
+        onChange={(babyId) => save(() => actions.selectBaby(babyId))}
+        className="grow"
+      />
+    </ScrollView>
+  );
+}
