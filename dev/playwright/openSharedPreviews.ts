@@ -1,0 +1,27 @@
+import type { Browser, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { RealServer } from '@/test/server/startRealServer';
+
+import { chooseSync, openSharingScreen, openStorageChoice, signInWithEmail, submitJoinCode } from './accountActions';
+import { openPreview, openTab, pressButton } from './openPreview';
+
+/** Takes two browser contexts through onboarding, an invite and a join, and leaves both on Home. */
+export async function openSharedPreviews(browser: Browser, server: RealServer): Promise<{ owner: Page; partner: Page }> {
+  const [owner, partner] = await Promise.all([browser.newPage(), browser.newPage()]);
+  await Promise.all([owner, partner].map((page) => openPreview(page, { api: server.url, now: '2027-01-09T13:00' })));
+
+  await openStorageChoice(owner);
+  await chooseSync(owner);
+  await signInWithEmail(owner, server, `${randomUUID()}@example.com`);
+  await openSharingScreen(owner, 'Partner');
+  await pressButton(owner, 'Invite a partner');
+  const joinCode = await owner.getByText(/^\w{4}-\w{4}$/).innerText();
+  await pressButton(owner, 'Back');
+  await openTab(owner, 'Home');
+
+  await submitJoinCode(partner, joinCode);
+  await signInWithEmail(partner, server, `${randomUUID()}@example.com`);
+  await openTab(partner, 'Home');
+  return { owner, partner };
+}
