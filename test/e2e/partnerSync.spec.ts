@@ -1,22 +1,7 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { openSharedPreviews } from '@/dev/playwright/openSharedPreviews';
 import { openTab, pressButton } from '@/dev/playwright/openPreview';
-import { type RealServer, startRealServer } from '@/test/server/startRealServer';
-
-let server: RealServer;
-let owner: Page;
-let partner: Page;
-
-test.beforeAll(async ({ baseURL = '' }) => {
-  server = await startRealServer({ corsOrigins: [baseURL] });
-});
-test.afterAll(() => server.stop());
-
-test.beforeEach(async ({ browser }) => {
-  ({ owner, partner } = await openSharedPreviews(browser, server));
-});
-test.afterEach(() => Promise.all([owner.close(), partner.close()]));
+import { test } from '@/dev/playwright/sharedPreviews';
 
 function advanceClock(page: Page, durationMs: number) {
   return page.evaluate((offsetMs) => {
@@ -25,14 +10,14 @@ function advanceClock(page: Page, durationMs: number) {
   }, durationMs);
 }
 
-test('a nap started on one phone can be ended on the other', async () => {
+test('a nap started on one phone can be ended on the other', async ({ previews: { owner, partner } }) => {
   await pressButton(owner, 'Start nap');
   await advanceClock(partner, 45 * 60_000);
   await pressButton(partner, 'End sleep');
   await expect(owner.getByRole('button', { name: 'Start nap' })).toBeVisible();
 });
 
-test('a nap logged in airplane mode reaches the partner on reconnecting', async () => {
+test('a nap logged in airplane mode reaches the partner on reconnecting', async ({ previews: { owner, partner } }) => {
   const partnerNap = partner.getByText('45 min · 1 nap');
   await owner.context().setOffline(true);
   await pressButton(owner, 'Start nap');

@@ -1,13 +1,18 @@
-import type { Browser, Page } from '@playwright/test';
+import { type Browser, type Page, test as baseTest } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { RealServer } from '@/test/server/startRealServer';
+import { type RealServer, startRealServer } from '@/test/server/startRealServer';
 
 import { chooseSync, openSharingScreen, openStorageChoice, signInWithEmail, submitJoinCode } from './accountActions';
 import { openPreview, openTab, pressButton } from './openPreview';
 
+interface SharedPreviews {
+  owner: Page;
+  partner: Page;
+}
+
 /** Takes two browser contexts through onboarding, an invite and a join, and leaves both on Home. */
-export async function openSharedPreviews(browser: Browser, server: RealServer): Promise<{ owner: Page; partner: Page }> {
+async function openSharedPreviews(browser: Browser, server: RealServer): Promise<SharedPreviews> {
   const [owner, partner] = await Promise.all([browser.newPage(), browser.newPage()]);
   await Promise.all([owner, partner].map((page) => openPreview(page, { api: server.url, now: '2027-01-09T13:00' })));
 
@@ -25,3 +30,17 @@ export async function openSharedPreviews(browser: Browser, server: RealServer): 
   await openTab(partner, 'Home');
   return { owner, partner };
 }
+
+/** Adds the fixture `previews`: two phones that share a baby through the real server. */
+export const test = baseTest.extend<{ previews: SharedPreviews }>({
+  previews: async ({ browser, baseURL }, runTest) => {
+    const server = await startRealServer({ corsOrigins: [String(baseURL)] });
+    try {
+      const previews = await openSharedPreviews(browser, server);
+      await runTest(previews);
+      await Promise.all([previews.owner.close(), previews.partner.close()]);
+    } finally {
+      await server.stop();
+    }
+  },
+});
