@@ -21,6 +21,7 @@ interface RealServerOptions {
 
 export interface RealServer {
   url: string;
+  databaseUrl: string;
   /** Returns the latest code sent to `email`. It has arrived once `POST /auth/code` responds. */
   getSignInCode: (email: string) => string;
   /** Stops the server and deletes its database and report files. */
@@ -34,6 +35,7 @@ export interface RealServer {
 export async function startRealServer(options: RealServerOptions = {}): Promise<RealServer> {
   const binaryPath = process.env.NAPLING_SERVER_BINARY || (await buildBinary());
   const databaseName = `napling_test_${randomBytes(8).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
   await createDatabaseIfMissing(databaseName);
   const reportDirectory = await mkdtemp(path.join(tmpdir(), 'napling-reports-'));
   const codesByEmail = new Map<string, string>();
@@ -49,7 +51,7 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
       // Every test user signs in from 127.0.0.1.
       CODE_REQUESTS_PER_IP_PER_HOUR: '10000',
       CORS_ORIGINS: options.corsOrigins?.join(',') ?? '',
-      DATABASE_URL: getDatabaseUrl(databaseName),
+      DATABASE_URL: databaseUrl,
       PUBLIC_URL: url,
       REPORT_DIRECTORY: reportDirectory,
       RUST_LOG: 'info',
@@ -82,7 +84,7 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
     await stop();
     throw error;
   }
-  return { url, getSignInCode, stop };
+  return { url, databaseUrl, getSignInCode, stop };
 }
 
 /** Builds through `cargo test`, whose dependency features, and so whose cache, `npm test` uses. */
