@@ -3,7 +3,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { type ComponentType, type ReactElement, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import type { PlatformOSType } from 'react-native';
 
 import type { Instant } from '@/app/domain/time';
 
@@ -56,7 +56,8 @@ function AndroidDialog(props: DatePickerProps): null {
   return null;
 }
 
-export const phoneDatePicker: DatePicker =
-  Platform.OS === 'ios'
+export function getPhoneDatePicker(platform: PlatformOSType): DatePicker {
+  return platform === 'ios'
     ? { presentation: 'inline', Picker: IosSpinner }
     : { presentation: 'dialog', Picker: AndroidDialog };
+}
