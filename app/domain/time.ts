@@ -48,6 +48,12 @@ export function setMinuteOfDay(instant: Instant, minuteOfDay: number): Instant {
   return new Date(instant).setHours(0, minuteOfDay, 0, 0);
 }
 
+/** The first instant after `instant` at which the clock shows `minuteOfDay`. */
+export function getNextTimeOfDay(instant: Instant, minuteOfDay: number): Instant {
+  const sameDay = setMinuteOfDay(instant, minuteOfDay);
+  return sameDay > instant ? sameDay : setMinuteOfDay(addCalendarDays(instant, 1), minuteOfDay);
+}
+
 export function toCalendarDate(instant: Instant): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }

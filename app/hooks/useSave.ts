@@ -12,15 +12,17 @@ export function useSave(): Save {
   const showToast = useShowToast();
   const hideToast = useToastState((state) => state.hideToast);
   const isSaving = useRef(false);
+  const hasFailed = useRef(false);
 
   return async function save(write): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    // An earlier Undo or retry would act on a state that this write replaces.
-    hideToast();
+    if (hasFailed.current) hideToast();
+    hasFailed.current = false;
     try {
       await write();
     } catch {
+      hasFailed.current = true;
       showToast({
         message: 'That wasn’t saved. Your phone may be low on space.',
         action: { label: 'Try again', onPress: () => void save(write) },

@@ -1,9 +1,20 @@
 import { type AmountUnit, convertFromMl } from '@/app/domain/amounts';
+import { SECOND_MS } from '@/app/domain/time';
 
 /** `52 min` or `1 h 40 m`. A negative `durationMin`, from clock skew, reads as `0 min`. */
 export function formatDuration(durationMin: number): string {
   const minutes = Math.max(0, Math.round(durationMin));
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} m`;
+}
+
+/** `0:07`, `52:10` or `1:32:08`. A negative `elapsedMs` reads as `0:00`. */
+export function formatTimer(elapsedMs: number): string {
+  const seconds = Math.max(0, Math.floor(elapsedMs / SECOND_MS));
+  const minutes = Math.floor(seconds / 60);
+  const padUnit = (count: number): string => String(count % 60).padStart(2, '0');
+  return minutes < 60
+    ? `${minutes}:${padUnit(seconds)}`
+    : `${Math.floor(minutes / 60)}:${padUnit(minutes)}:${padUnit(seconds)}`;
 }
 
 /** `1 nap` or `1,204 naps`. */

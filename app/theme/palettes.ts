@@ -27,6 +27,7 @@ export interface Palette {
   moonShade: string;
   /** The unlit side of the crescent. */
   moonShadow: string;
+  onMoonShadow: string;
 }
 
 export const DARK_PALETTE: Palette = {
@@ -53,6 +54,7 @@ export const DARK_PALETTE: Palette = {
   moonHighlight: '#EED7A8',
   moonShade: '#CDA96C',
   moonShadow: '#162B4D',
+  onMoonShadow: '#D9D5E6',
 };
 
 /** The dark palette while the baby sleeps or wakes at night: no large surface is bright. */
@@ -93,4 +95,5 @@ export const LIGHT_PALETTE: Palette = {
   moonHighlight: '#FFE6AC',
   moonShade: '#F0BC68',
   moonShadow: '#2B3C6E',
+  onMoonShadow: '#FFFFFF',
 };

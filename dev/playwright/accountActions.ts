@@ -13,7 +13,11 @@ export async function submitEmail(page: Page, email: string): Promise<void> {
 }
 
 /** Completes the email and code steps. */
-export async function signInWithEmail(page: Page, server: { getSignInCode(email: string): string }, email: string): Promise<void> {
+export async function signInWithEmail(
+  page: Page,
+  server: { getSignInCode(email: string): string },
+  email: string,
+): Promise<void> {
   await submitEmail(page, email);
   const codeInput = page.getByRole('textbox', { name: 'Sign-in code' });
   await codeInput.waitFor();

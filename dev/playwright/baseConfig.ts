@@ -24,7 +24,6 @@ export const baseConfig = {
     command: 'npm run dev:preview',
     url: `${PREVIEW_URL}/status`,
     cwd: `${__dirname}/../..`,
-    env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: true,
     timeout: 180_000,
   },

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ScenarioName } from '@/dev/demo/scenarios';
 import type { Seed } from '@/dev/seedKeyValueStore';
+import { PICKER_LABEL } from '@/dev/standIns/pickerText';
 
 export interface PreviewOptions {
   scenario?: ScenarioName;
@@ -41,6 +42,13 @@ export async function openPreview(
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the picker behind the button `name` and confirms `text`: `2027-01-09` or `13:05`. */
+export async function pickValue(page: Page, name: string | RegExp, text: string): Promise<void> {
+  await pressButton(page, name);
+  await page.getByLabel(PICKER_LABEL).fill(text);
+  await pressButton(page, 'Done');
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {

@@ -1,9 +1,15 @@
+import { type RealServer, startRealServer } from '@/test/server/startRealServer';
 import { type Browser, type Page, test as baseTest } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { type RealServer, startRealServer } from '@/test/server/startRealServer';
 
-import { chooseSync, openSharingScreen, openStorageChoice, signInWithEmail, submitJoinCode } from './accountActions';
+import {
+  chooseSync,
+  openSharingScreen,
+  openStorageChoice,
+  signInWithEmail,
+  submitJoinCode,
+} from './accountActions';
 import { openPreview, openTab, pressButton } from './openPreview';
 
 interface SharedPreviews {
@@ -14,7 +20,9 @@ interface SharedPreviews {
 /** Takes two browser contexts through onboarding, an invite and a join, and leaves both on Home. */
 async function openSharedPreviews(browser: Browser, server: RealServer): Promise<SharedPreviews> {
   const [owner, partner] = await Promise.all([browser.newPage(), browser.newPage()]);
-  await Promise.all([owner, partner].map((page) => openPreview(page, { api: server.url, now: '2027-01-09T13:00' })));
+  await Promise.all(
+    [owner, partner].map((page) => openPreview(page, { api: server.url, now: '2027-01-09T13:00' })),
+  );
 
   await openStorageChoice(owner);
   await chooseSync(owner);

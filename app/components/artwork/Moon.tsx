@@ -47,7 +47,7 @@ export function CrescentMoon(): ReactElement {
       <MoonHalo opacity={0.04} />
       <Circle r={100} fill={palette.moonShadow} />
       <Path
-        d="M-31.2 -95A100 100 0 1 0 43.6 90A94.6 94.6 0 0 1 -83 -18A94 94 0 0 1 -31.2 -95Z"
+        d="M-31.2 -95A100 100 0 1 0 43.6 90A100.3 100.3 0 0 1 -31.2 -95Z"
         fill={palette.moonShade}
       />
     </G>

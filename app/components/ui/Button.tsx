@@ -5,17 +5,8 @@ import { useTheme } from '@/app/context/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
-import { useControlFill } from './surface';
-import { Text, type Tone } from './Text';
-
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
-
-const TONES: Record<ButtonVariant, Tone> = {
-  primary: 'onAccent',
-  secondary: 'foreground',
-  danger: 'danger',
-  link: 'accentText',
-};
+import { Text } from './Text';
+import { type ButtonVariant, useButtonColors } from './useButtonColors';
 
 interface ButtonProps {
   label: string;
@@ -37,11 +28,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { palette } = useTheme();
-  const controlFill = useControlFill();
-  const fill = { primary: 'bg-accent', secondary: controlFill, danger: controlFill, link: '' }[
-    variant
-  ];
-  const tone = TONES[variant];
+  const { fill, tone } = useButtonColors(variant);
   return (
     <Pressable
       aria-label={label}

@@ -45,7 +45,7 @@ export function SegmentedControl<T>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-12 grow flex-row items-center justify-center gap-1.5 px-3"
+            className="min-h-12 grow flex-row items-center justify-center gap-1.5 px-1"
           >
             {isSelected && <View className={`absolute inset-1 rounded-full ${selectionFill}`} />}
             {option.icon && <Icon name={option.icon} size={17} color={tone} />}

@@ -22,7 +22,9 @@ const TONES = {
   foreground: 'text-foreground',
   muted: 'text-muted',
   accentText: 'text-accentText',
+  accent: 'text-accent',
   onAccent: 'text-onAccent',
+  onMoonShadow: 'text-onMoonShadow',
   status: 'text-status',
   danger: 'text-danger',
 };

@@ -1,4 +1,4 @@
-import { formatAmount, formatCount, formatDuration } from '../formatQuantity';
+import { formatAmount, formatCount, formatDuration, formatTimer } from '../formatQuantity';
 
 test.each([
   [52, '52 min'],
@@ -18,4 +18,13 @@ test.each([
 
 test('shows 133 ml as 4.5 oz', () => {
   expect(formatAmount(133, 'oz')).toBe('4.5 oz');
+});
+
+test.each([
+  [7_000, '0:07'],
+  [3_130_000, '52:10'],
+  [5_528_000, '1:32:08'],
+  [-180_000, '0:00'],
+])('shows %i ms on the timer as %s', (elapsedMs, expected) => {
+  expect(formatTimer(elapsedMs)).toBe(expected);
 });

@@ -1,0 +1,21 @@
+import { useControlFill } from './surface';
+import type { Tone } from './Text';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
+
+interface ButtonColors {
+  /** A background class name. */
+  fill: string;
+  tone: Tone;
+}
+
+export function useButtonColors(variant: ButtonVariant): ButtonColors {
+  const controlFill = useControlFill();
+  const colors: Record<ButtonVariant, ButtonColors> = {
+    primary: { fill: 'bg-accent', tone: 'onAccent' },
+    secondary: { fill: controlFill, tone: 'foreground' },
+    danger: { fill: controlFill, tone: 'danger' },
+    link: { fill: 'bg-transparent', tone: 'accentText' },
+  };
+  return colors[variant];
+}
