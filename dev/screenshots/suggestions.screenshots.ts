@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from '@/dev/playwright/openPreview';
+import { createScenario } from '@/dev/demo/scenarios';
+import { openTab, pressButton, type PreviewOptions } from '@/dev/playwright/openPreview';
 
 import { defineScreenshot } from './defineScreenshot';
+
+/** A five-month-old's days for a baby of two months, whose bounds they exceed. */
+function createClampedOptions(): PreviewOptions {
+  const { seed } = createScenario('first-days');
+  const babies = seed.babies?.map((baby) => ({ ...baby, birthDate: '2026-11-01' }));
+  return { seed: { ...seed, babies }, now: '2027-01-09T12:00' };
+}
 
 async function openHowItWorks(page: Page): Promise<void> {
   await openTab(page, 'Settings');
@@ -25,7 +33,7 @@ async function openSuggestions(page: Page): Promise<void> {
 defineScreenshot('how-it-works', { scenario: 'upcoming' }, openHowItWorks);
 defineScreenshot('how-it-works-disclaimer', { scenario: 'adaptive', clock: '12h' }, openDisclaimer);
 defineScreenshot('how-it-works-nothing-logged', { scenario: 'first-launch' }, openHowItWorks);
-defineScreenshot('how-it-works-clamped', { scenario: 'premature' }, openHowItWorks);
+defineScreenshot('how-it-works-clamped', createClampedOptions(), openHowItWorks);
 defineScreenshot(
   'how-it-works-large-text',
   { scenario: 'long-name', hasLargeText: true },

@@ -1,12 +1,15 @@
 import { getAdjustedAge } from '../age';
 import { type DurationRange, getBaseline, getMidpointMin, getWidthMin } from '../baseline';
 import type { RecommendationModel } from '../records';
-import type { Instant } from '../time';
+import { getMedian } from '../statistics';
+import { getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
+import { shiftSession } from '../travel';
 import { computeAdaptiveRange, isWakeWindow } from './adaptiveModel';
 import { getCurrentShiftMs, getRecentlyEndedSession } from './history';
 import { memoizeByLog, type SleepLog } from './memoizeByLog';
 import { getNapSamples } from './samples';
 import { computeUnclampedRange, getClampBounds, shiftIntoBounds } from './standardModel';
+import { MORNING_START_MINUTE } from './timesOfDay';
 import { createWindow, roundRange, truncateToMinute } from './window';
 
 export interface WakeWindowEstimate {
@@ -35,11 +38,15 @@ export function getReferenceTime(log: SleepLog, now: Instant): Instant {
   return getRecentlyEndedSession(log.sessions, now)?.end ?? truncateToMinute(now);
 }
 
-/** The likely time awake after `wake`. Sessions that start from `wake` on have no effect. */
+/**
+ * The likely time awake after `wake`. Sessions that start from `wake` on have no effect. The
+ * adaptive model looks at the time of day of `shiftedWake`.
+ */
 export function estimateWakeWindow(
   log: SleepLog,
   wake: Instant,
   model: RecommendationModel,
+  shiftedWake: Instant = wake + getCurrentShiftMs(log.sessions, wake),
 ): WakeWindowEstimate {
   const baseline = getBaseline(getAdjustedAge(log.baby, wake).months);
   const samples = getNapSamples(log.sessions, wake);
@@ -47,7 +54,6 @@ export function estimateWakeWindow(
   if (model === 'adaptive') {
     const wakeWindows = samples.filter(isWakeWindow);
     const priorMin = getMidpointMin(computeUnclampedRange(wakeWindows, baseline, wake));
-    const shiftedWake = wake + getCurrentShiftMs(log.sessions, wake);
     const range = computeAdaptiveRange(wakeWindows, priorMin, shiftedWake);
     const sampleCount = wakeWindows.length;
     if (range) return { model, range: roundRange(range), baseline, sampleCount, isClamped: false };
@@ -62,6 +68,17 @@ export function estimateWakeWindow(
     sampleCount: samples.length,
     isClamped: range.lowMin < bounds.lowMin || range.highMin > bounds.highMin,
   };
+}
+
+/** The likely time awake before the first nap, as seen from a night waking at `lastWake`. */
+export function estimateMorningRange(log: SleepLog, lastWake: Instant): DurationRange {
+  const morningMinute = getMedian(
+    getNapSamples(log.sessions, lastWake)
+      .filter(({ previous }) => previous.kind === 'night')
+      .map(({ previous }) => getMinuteOfDay(shiftSession(previous).end)),
+  );
+  const morningWake = setMinuteOfDay(lastWake, morningMinute ?? MORNING_START_MINUTE);
+  return estimateWakeWindow(log, lastWake, log.baby.recommendationModel, morningWake).range;
 }
 
 /** The next nap window, from the baby's chosen model, for a wake at `referenceTime`. */

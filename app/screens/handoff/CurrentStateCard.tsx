@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/app/components/Avatar';
+import { HeroFigure } from '@/app/components/HeroFigure';
 import { Card } from '@/app/components/ui/Card';
 import { Text } from '@/app/components/ui/Text';
 
 import type { HandoffText } from './describeHandoff';
 
-/** A longer value, such as `11:40 am – 12:20 pm`, does not fit one line at the hero size. */
-const MAX_HERO_LENGTH = 14;
-
 export function CurrentStateCard({ handoff }: { handoff: HandoffText }): ReactElement {
-  const { headline, label, value, hint } = handoff.guidance;
+  const { headline, subheading, label, value, hint } = handoff.guidance;
   return (
     <Card className="gap-3.5 p-4">
       <View className="flex-row items-center gap-3">
@@ -23,6 +21,7 @@ export function CurrentStateCard({ handoff }: { handoff: HandoffText }): ReactEl
           <Text variant="heading" className="text-[19px] leading-[25px]">
             {headline}
           </Text>
+          {subheading !== undefined && <Text variant="detail">{subheading}</Text>}
         </View>
       </View>
       <View className="h-px bg-divider" />
@@ -30,9 +29,7 @@ export function CurrentStateCard({ handoff }: { handoff: HandoffText }): ReactEl
         <Text variant="label" tone="muted">
           {label}
         </Text>
-        <Text variant={value.length > MAX_HERO_LENGTH ? 'figure' : 'hero'} tone="accentText">
-          {value}
-        </Text>
+        <HeroFigure value={value} />
         <Text>{hint}</Text>
       </View>
     </Card>

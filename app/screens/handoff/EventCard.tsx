@@ -20,11 +20,10 @@ export function EventCard({ icon, title, event }: EventCardProps): ReactElement 
         <View accessible>
           <Text variant="figure">{event.time}</Text>
           <Text variant="detail">{event.elapsed ?? event.date}</Text>
-          {event.detail !== null && (
-            <Text variant="detail" tone="muted">
-              {event.detail}
-            </Text>
-          )}
+
+          <Text variant="detail" tone="muted">
+            {event.detail}
+          </Text>
         </View>
       ) : (
         <Text>Not logged</Text>

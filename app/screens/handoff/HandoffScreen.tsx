@@ -75,7 +75,7 @@ export function HandoffScreen(): ReactElement {
           )}
           {note === '' && (
             <Text variant="caption" tone="muted" className="px-4 text-center">
-              A note for whoever takes over can be added in Settings.
+              You can add a handoff note in Settings.
             </Text>
           )}
         </View>

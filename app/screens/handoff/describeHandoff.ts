@@ -1,8 +1,8 @@
 import type { AmountUnit } from '@/app/domain/amounts';
+import { getDurationMin } from '@/app/domain/intervals';
 import { getSessionsStartingIn } from '@/app/domain/logQueries';
 import type { BabyLog, SleepKind, SleepSession } from '@/app/domain/records';
 import { computeDayForecast } from '@/app/domain/suggestions/dayForecast';
-import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
 import {
   getHistoryPeriod,
   getLastEndedSession,
@@ -36,8 +36,8 @@ export interface EventText {
   date: string | null;
   /** `1 h 53 m ago`. Null from 24 hours on. */
   elapsed: string | null;
-  /** `Bottle, 150 ml`. */
-  detail: string | null;
+  /** `Slept 52 min` or `Bottle, 150 ml`. */
+  detail: string;
 }
 
 export interface SleepRowText {
@@ -67,7 +67,7 @@ interface HandoffOptions {
 
 function describeEvent(
   time: Instant,
-  detail: string | null,
+  detail: string,
   { now, clockFormat }: HandoffOptions,
 ): EventText {
   return {
@@ -118,8 +118,14 @@ export function describeHandoff(log: BabyLog, options: HandoffOptions): HandoffT
     name: log.baby.name,
     age: describeAge(log.baby, now),
     currentTime: formatTime(now, clockFormat),
-    guidance: describeHandoffGuidance(getGuidanceState(log, now), now, clockFormat),
-    lastWake: lastSession && describeEvent(lastSession.end, null, options),
+    guidance: describeHandoffGuidance(log, now, clockFormat),
+    lastWake:
+      lastSession &&
+      describeEvent(
+        lastSession.end,
+        `Slept ${formatDuration(getDurationMin(lastSession))}`,
+        options,
+      ),
     lastFeed: lastFeed && describeEvent(lastFeed.time, describeFeed(lastFeed, amountUnit), options),
     naps: describeNapsToday(log, options),
     forecast: describeRestOfToday(log, options),

@@ -1,41 +1,46 @@
 import { isOpenBeyondLimit } from '@/app/domain/openSession';
-import type { GuidanceState } from '@/app/domain/suggestions/guidanceState';
+import type { BabyLog } from '@/app/domain/records';
+import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
+import { estimateMorningRange } from '@/app/domain/suggestions/recommendation';
 import type { Instant } from '@/app/domain/time';
 import { describeGuidance, type GuidanceText } from '@/app/text/describeGuidance';
 import { formatMinuteRange } from '@/app/text/formatDurationRange';
 import type { ClockFormat } from '@/app/text/formatTime';
 
 export interface HandoffGuidanceText extends Omit<GuidanceText, 'basis'> {
-  /** The same for a message, which is read later and so holds no countdown. */
-  messageLine: string;
+  subheading?: string;
+  /** The state for a message, which is read later and so holds no countdown. */
+  messageText: string;
 }
 
 /** Home's wording, except that a baby who is awake always has a range. */
 export function describeHandoffGuidance(
-  state: GuidanceState,
+  log: BabyLog,
   now: Instant,
   clockFormat: ClockFormat,
 ): HandoffGuidanceText {
+  const state = getGuidanceState(log, now);
   const { basis, ...text } = describeGuidance(state, { now, clockFormat });
   switch (state.type) {
     case 'asleep': {
-      if (!isOpenBeyondLimit(state.session, now)) return { ...text, messageLine: text.headline };
+      if (!isOpenBeyondLimit(state.session, now)) return { ...text, messageText: text.headline };
       const hint = 'The end of this sleep may not have been logged';
-      return { ...text, hint, messageLine: `${text.headline}, ${text.value} ago. ${hint}.` };
+      return { ...text, hint, messageText: `${text.headline}, ${text.value} ago. ${hint}.` };
     }
     case 'nightWaking': {
       const label = 'First nap';
-      const value = formatMinuteRange(state.recommendation.range);
+      const value = formatMinuteRange(estimateMorningRange(log, state.lastWake));
       const hint = 'after the morning wake';
-      const headline = `${text.headline}, after ${text.value} of sleep tonight`;
-      return { headline, label, value, hint, messageLine: `${label}: ${value} ${hint}` };
+      const subheading = `Night waking · ${text.value} slept so far`;
+      const messageText = `${subheading}\n${label}: ${value} ${hint}`;
+      return { ...text, subheading, label, value, hint, messageText };
     }
     case 'noRecentWake':
-      return { ...text, messageLine: `${text.label}: ${text.value} ${text.hint}` };
+      return { ...text, messageText: `${text.label}: ${text.value} ${text.hint}` };
     default:
       return {
         ...text,
-        messageLine: `${text.label}: ${text.value}${state.phase === 'passed' ? ' (passed)' : ''}`,
+        messageText: `${text.label}: ${text.value}${state.phase === 'passed' ? ' (passed)' : ''}`,
       };
   }
 }

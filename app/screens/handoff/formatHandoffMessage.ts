@@ -20,7 +20,7 @@ export function formatHandoffMessage(handoff: HandoffText, note: string): string
   const paragraphs = [
     [
       `${handoff.name}, as of ${handoff.currentTime}`,
-      handoff.guidance.messageLine,
+      handoff.guidance.messageText,
       ...formatEvent('Last wake', handoff.lastWake),
       ...formatEvent('Last feed', handoff.lastFeed),
     ],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HeroFigure } from '@/app/components/HeroFigure';
 import { Card } from '@/app/components/ui/Card';
 import { Text } from '@/app/components/ui/Text';
 import { type DurationRange, getMidpointMin } from '@/app/domain/baseline';
@@ -52,13 +53,11 @@ export function CurrentRangeCard({ name, explanation }: CurrentRangeCardProps): 
     <Card className="gap-3.5 p-4">
       <View accessible>
         <Text variant="label" tone="muted">
-          {name}’s nap range now
+          Nap range now
         </Text>
-        <Text variant="hero" tone="accentText">
-          {formatMinuteRange(range)}
-        </Text>
+        <HeroFigure value={formatMinuteRange(range)} />
         <Text variant="detail" tone="muted">
-          from waking to the next nap
+          after {name} wakes
         </Text>
       </View>
       <View

@@ -29,7 +29,7 @@ export function HowItWorksScreen(): ReactElement {
         >
           {log.baby.recommendationModel === 'standard' && (
             <PillButton
-              label="Compare with own rhythm"
+              label="Suggestion settings"
               onPress={() => navigate('Suggestions', undefined, { pop: true })}
             />
           )}
@@ -51,8 +51,8 @@ export function HowItWorksScreen(): ReactElement {
         </ExplanationRow>
         <ExplanationRow
           icon="leaf"
-          title="Your answers fine-tune it"
-          text="A nap that came easily after a calm wake counts a little more. Answering is optional, and only affects the timing."
+          title="Ease and mood fine-tune it"
+          text="A nap that came easily after a calm wake counts a little more. Both questions are optional."
         />
         <ExplanationRow
           icon="moon"

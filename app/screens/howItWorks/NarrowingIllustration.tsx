@@ -10,8 +10,8 @@ const AXIS = { lowMin: 0, highMin: 100 };
 /** A drawing, not the baby's data: its values are positions on `AXIS`. */
 const STAGES = [
   { label: 'Varied', range: { lowMin: 8, highMin: 92 }, gapsMin: [16, 71, 38, 85, 27, 57] },
-  { label: 'Settling', range: { lowMin: 23, highMin: 77 }, gapsMin: [30, 63, 45, 70, 37, 54] },
-  { label: 'Steady', range: { lowMin: 37, highMin: 63 }, gapsMin: [42, 55, 48, 58, 45, 52] },
+  { label: 'Closer', range: { lowMin: 23, highMin: 77 }, gapsMin: [30, 63, 45, 70, 37, 54] },
+  { label: 'Similar', range: { lowMin: 37, highMin: 63 }, gapsMin: [42, 55, 48, 58, 45, 52] },
 ];
 
 export function NarrowingIllustration(): ReactElement {
@@ -27,7 +27,7 @@ export function NarrowingIllustration(): ReactElement {
           <View className="flex-1">
             <RangeTrack axis={AXIS} color="accentText" height={24} {...stage} />
           </View>
-          <Text variant="caption" tone="muted" className="min-w-[26%]">
+          <Text variant="caption" tone="muted" className="min-w-[22%]">
             {label}
           </Text>
         </View>

@@ -50,7 +50,7 @@ function explainBedtime(log: BabyLog, referenceTime: Instant, clockFormat: Clock
   if (!pattern)
     return 'From 3 months of age, a bedtime range appears once three evenings are logged.';
   const bedtime = setMinuteOfDay(referenceTime, Math.round(pattern.meanBedtimeMinuteOfDay));
-  return `Recent nights began around ${formatTime(bedtime, clockFormat)}. The bedtime range starts there, and moves with the day’s last nap.`;
+  return `Recent nights began around ${formatTime(bedtime, clockFormat)}. The range stays near that time, and moves with the day’s last nap.`;
 }
 
 function explainClamp(

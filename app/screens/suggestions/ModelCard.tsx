@@ -17,7 +17,7 @@ const WORDING: Record<RecommendationModel, { title: string; description: string 
   },
   adaptive: {
     title: 'Own rhythm',
-    description: 'A range for each time of day, free to differ from what’s typical.',
+    description: 'Separate ranges for morning and afternoon, free to differ from what’s typical.',
   },
 };
 

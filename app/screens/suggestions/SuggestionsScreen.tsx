@@ -40,7 +40,7 @@ export function SuggestionsScreen(): ReactElement {
       <ListSection>
         <SwitchRow
           label="Follow your baby’s own rhythm"
-          description="Most babies stay awake longer as the day goes on."
+          description="Fits the range to the time of day"
           isOn={baby.recommendationModel === 'adaptive'}
           onChange={setIsAdaptive}
         />

@@ -23,5 +23,5 @@ export function describeAccuracyBasis({ napCount, byModel }: RecentAccuracy, nam
     const remainingNaps = formatCount(MIN_ACCURACY_NAP_COUNT - napCount, 'more nap');
     return `After about ${remainingNaps}, you’ll see how often each range matched.`;
   }
-  return `From ${formatCount(napCount, 'nap')} in the last ${HISTORY_DAYS} days. This measures Napling, not ${name}.`;
+  return `From ${formatCount(napCount, 'nap')} in the last ${HISTORY_DAYS} days.\nThis measures Napling, not ${name}.`;
 }
