@@ -33,7 +33,9 @@ export function mergeResponse<T extends VersionedRecord>(
   for (const { id, updatedAt } of sent) {
     const local = table.getEntry(id);
     if (local?.record.updatedAt === updatedAt) {
-      changes.set(id, { ...local, syncStatus: rejectedIds.has(id) ? 'rejected' : 'synced' });
+      // Deleting a rejected record ends its report, although the server refuses the tombstone too.
+      const isRejected = rejectedIds.has(id) && !local.record.deleted;
+      changes.set(id, { ...local, syncStatus: isRejected ? 'rejected' : 'synced' });
     }
   }
   for (const record of incoming) {
