@@ -16,24 +16,35 @@ interface ConnectedApp extends RenderedApp {
 }
 
 /** The app in device-only mode, with a server in reach. */
-export async function renderConnectedApp(options?: RenderOptions, server = new InMemoryServer()): Promise<ConnectedApp> {
+export async function renderConnectedApp(
+  options?: RenderOptions,
+  server = new InMemoryServer(),
+): Promise<ConnectedApp> {
   return { ...(await renderApp({ ...options, services: createNetworkStandIns(server) })), server };
 }
 
 /** The app of a baby's owner, whose partner has joined on another device. */
-export async function renderOwnerApp(options?: RenderOptions): Promise<ConnectedApp & { partner: TestDevice }> {
+export async function renderOwnerApp(
+  options?: RenderOptions,
+): Promise<ConnectedApp & { partner: TestDevice }> {
   const app = await renderConnectedApp(options);
   await act(() => signInAndSync(app.runtime.sync, app.server));
   return { ...app, partner: await act(() => startPartnerDevice(app.server, app.runtime.sync)) };
 }
 
 /** A new install, unless `options` has babies, whose user holds an invite from `owner`. */
-export async function renderInvitedApp(options?: RenderOptions): Promise<ConnectedApp & { owner: TestDevice; joinCode: string }> {
+export async function renderInvitedApp(
+  options?: RenderOptions,
+): Promise<ConnectedApp & { owner: TestDevice; joinCode: string }> {
   const server = new InMemoryServer();
   const owner = await startDevice(server);
   await signInAndSync(owner.sync, server);
   const { code } = await owner.sync.api.createInvite(BABY_ID);
-  return { ...(await renderConnectedApp({ babies: [], ...options }, server)), owner, joinCode: code };
+  return {
+    ...(await renderConnectedApp({ babies: [], ...options }, server)),
+    owner,
+    joinCode: code,
+  };
 }
 
 /** The app of a partner who has joined the baby of `owner`. */

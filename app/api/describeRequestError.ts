@@ -1,5 +1,6 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
 import { MINUTE_MS } from '@/app/domain/time';
-import { formatDuration } from '@/app/text/formatQuantity';
 
 import { ApiError, type ApiErrorCode } from './ApiError';
 
@@ -26,8 +27,9 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
 export function describeRequestError(error: unknown): string {
   if (!(error instanceof ApiError)) return 'That wasn’t saved. Your phone may be low on space.';
   if (error.code === 'rateLimited') {
-    const waitMin = Math.max(1, Math.ceil(error.retryAfterMs / MINUTE_MS));
-    return `That’s a lot of tries in a short time. Try again in ${formatDuration(waitMin)}.`;
+    const waitMs = Math.max(error.retryAfterMs, MINUTE_MS);
+    const waitText = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });
+    return `That’s a lot of tries in a short time. Try again in ${waitText}.`;
   }
   return MESSAGES[error.code] ?? 'The server is having trouble. Try again in a little while.';
 }

@@ -20,7 +20,8 @@ export class SessionToken implements TokenSource {
 
   async saveToken(token: string): Promise<void> {
     await this.tokenStore.setToken(token);
-    this.activity.setState({ isTokenMissing: false });
+    // Failures under the previous token say nothing about this one.
+    this.activity.setState({ isTokenMissing: false, babies: {} });
   }
 
   async deleteToken(): Promise<void> {

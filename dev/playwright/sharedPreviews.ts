@@ -2,7 +2,6 @@ import { type RealServer, startRealServer } from '@/test/server/startRealServer'
 import { type Browser, type Page, test as baseTest } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-
 import {
   chooseSync,
   openSharingScreen,

@@ -1,12 +1,12 @@
+import { BABY_ID, buildBaby, buildSleepSession } from '@/test/builders';
+import { buildRegularDays } from '@/test/schedules';
+import { type ApiUser, connectInMemory, createApiUser } from '@/test/server/ApiUser';
+import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
 import type { Page } from '@playwright/test';
 
 import { openSharingScreen } from '@/dev/playwright/accountActions';
 import { openTab, pressButton } from '@/dev/playwright/openPreview';
 import { signInPreview } from '@/dev/playwright/routeToInMemoryServer';
-import { BABY_ID, buildBaby, buildSleepSession } from '@/test/builders';
-import { buildRegularDays } from '@/test/schedules';
-import { type ApiUser, connectInMemory, createApiUser } from '@/test/server/ApiUser';
-import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
 
 import { defineScreenshot } from './defineScreenshot';
 
@@ -22,7 +22,10 @@ async function signInBesideOtherUser(page: Page): Promise<ApiUser> {
 
 async function showMembers(page: Page): Promise<void> {
   const partner = await signInBesideOtherUser(page);
-  const { code } = await page.evaluate((id) => window.napling.runtime.sync.api.createInvite(id), BABY_ID);
+  const { code } = await page.evaluate(
+    (id) => window.napling.runtime.sync.api.createInvite(id),
+    BABY_ID,
+  );
   await partner.api.joinBaby({ code });
   await openSharingScreen(page, 'Partner');
   await page.getByText(PARTNER_EMAIL).waitFor();
@@ -48,7 +51,8 @@ async function joinAsPartner(page: Page): Promise<ApiUser> {
 
 function importDays(page: Page, dayCount: number): Promise<unknown> {
   return page.evaluate(
-    ({ babyId, ...records }) => window.napling.runtime.store.actions.importRecords(babyId, records, () => undefined),
+    ({ babyId, ...records }) =>
+      window.napling.runtime.store.actions.importRecords(babyId, records, () => undefined),
     { babyId: BABY_ID, sessions: buildRegularDays(dayCount), feeds: [] },
   );
 }
@@ -65,7 +69,9 @@ async function openSettingsRow(page: Page, name: string): Promise<void> {
   await pressButton(page, name);
 }
 
-defineScreenshot('sharing-storage-device-only', options, (page) => openSharingScreen(page, 'Storage'));
+defineScreenshot('sharing-storage-device-only', options, (page) =>
+  openSharingScreen(page, 'Storage'),
+);
 defineScreenshot('sharing-storage-synced', options, async (page) => {
   await signInPreview(page);
   await openSharingScreen(page, 'Storage');
@@ -83,10 +89,13 @@ defineScreenshot('sharing-changes-waiting', options, async (page) => {
 });
 defineScreenshot('sharing-uploading', options, async (page) => {
   await signInPreview(page);
-  await page.route('**/sync', () => undefined);
-  await page.route('**/sync', (route) => route.fallback(), { times: 3 });
-  await importDays(page, 300);
+  let requestCount = 0;
+  await page.route('**/sync', (route) => {
+    requestCount += 1;
+    return requestCount <= 3 ? route.fallback() : undefined;
+  });
   await openSharingScreen(page, 'Storage');
+  await importDays(page, 300);
   await page.getByRole('progressbar').waitFor();
 });
 defineScreenshot('sharing-sign-in-again', options, async (page) => {
@@ -106,7 +115,9 @@ defineScreenshot(
     await openSharingScreen(page, 'Storage');
   },
 );
-defineScreenshot('sharing-partner-device-only', options, (page) => openSharingScreen(page, 'Partner'));
+defineScreenshot('sharing-partner-device-only', options, (page) =>
+  openSharingScreen(page, 'Partner'),
+);
 defineScreenshot('sharing-invite', options, showInvite);
 defineScreenshot('sharing-invite-12h', { ...options, clock: '12h' }, showInvite);
 defineScreenshot('sharing-members', options, showMembers);

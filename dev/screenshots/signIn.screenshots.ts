@@ -1,12 +1,19 @@
-import type { Page } from '@playwright/test';
-
-import { chooseSync, openSharingScreen, openStorageChoice, signInWithEmail, submitEmail, submitJoinCode } from '@/dev/playwright/accountActions';
-import { pressButton } from '@/dev/playwright/openPreview';
-import { routeToInMemoryServer } from '@/dev/playwright/routeToInMemoryServer';
 import { BABY_ID, buildBaby } from '@/test/builders';
 import { connectInMemory, createApiClient, createApiUser } from '@/test/server/ApiUser';
 import type { InMemoryServer } from '@/test/server/InMemoryServer';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
+import type { Page } from '@playwright/test';
+
+import {
+  chooseSync,
+  openSharingScreen,
+  openStorageChoice,
+  signInWithEmail,
+  submitEmail,
+  submitJoinCode,
+} from '@/dev/playwright/accountActions';
+import { pressButton } from '@/dev/playwright/openPreview';
+import { routeToInMemoryServer } from '@/dev/playwright/routeToInMemoryServer';
 
 import { defineScreenshot } from './defineScreenshot';
 

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { WebSocket } from 'ws';
 
 import type { SleepSession } from '@/app/domain/records';
-import { createTransport } from '@/app/services/network/transport';
 import { buildBaby, buildSleepSession } from '@/test/builders';
-import { type ApiUser, connectInMemory, createApiUser, type ServerConnection } from '@/test/server/ApiUser';
-import { InMemoryServer } from '@/test/server/InMemoryServer';
-import { type RealServer, startRealServer } from '@/test/server/startRealServer';
+import { type ApiUser, createApiUser } from '@/test/server/ApiUser';
 
-// Node 20 has no global WebSocket.
-Object.assign(globalThis, { WebSocket });
+import { CONTRACT_SERVERS, type ContractServer } from './contractServers';
 
 interface Family {
   owner: ApiUser;
@@ -21,17 +16,17 @@ interface Family {
 }
 
 interface ContractContext {
-  getConnection(): ServerConnection;
+  getServer(): ContractServer;
   createUser(): Promise<ApiUser>;
   createFamily(): Promise<Family>;
 }
 
 export const createEmail = (): string => `${randomUUID()}@example.com`;
 
-function createContext(getConnection: () => ServerConnection): ContractContext {
-  const createUser = (): Promise<ApiUser> => createApiUser(getConnection(), createEmail());
+function createContext(getServer: () => ContractServer): ContractContext {
+  const createUser = (): Promise<ApiUser> => createApiUser(getServer(), createEmail());
   return {
-    getConnection,
+    getServer,
     createUser,
     async createFamily() {
       const [owner, partner] = await Promise.all([createUser(), createUser()]);
@@ -52,17 +47,12 @@ function createContext(getConnection: () => ServerConnection): ContractContext {
 
 /** Declares the same tests for the in-memory server and for the real one. */
 export function describeContract(defineTests: (context: ContractContext) => void): void {
-  describe('in-memory server', () => {
-    const connection = connectInMemory(new InMemoryServer());
-    defineTests(createContext(() => connection));
-  });
-
-  describe('real server', () => {
-    let server: RealServer;
+  describe.each(CONTRACT_SERVERS)('$name', ({ startServer }) => {
+    let server: ContractServer;
     beforeAll(async () => {
-      server = await startRealServer();
+      server = await startServer();
     });
     afterAll(() => server.stop());
-    defineTests(createContext(() => ({ transport: createTransport(server.url), getSignInCode: server.getSignInCode })));
+    defineTests(createContext(() => server));
   });
 }

@@ -2,13 +2,13 @@ import { EventEmitter, on } from 'node:events';
 
 import { describeContract } from './contractContext';
 
-describeContract(({ getConnection, createFamily }) => {
+describeContract(({ getServer, createFamily }) => {
   let closeSocket: () => void;
   afterEach(() => closeSocket());
 
   /** Returns a function that resolves to the socket's next message or close code. */
   function openLiveSocket(token: string) {
-    const { transport } = getConnection();
+    const { transport } = getServer();
     const emitter = new EventEmitter();
     const events = on(emitter, 'event');
     const socket = transport.openSocket(`${transport.apiUrl?.replace('http', 'ws')}/live`, {

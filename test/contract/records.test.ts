@@ -8,18 +8,33 @@ describeContract(({ createUser, createFamily }) => {
   test('a partner pulls every field as it was pushed', async () => {
     const { owner, partner, babyId, cursor, buildNap } = await createFamily();
     const sessions = [
-      buildNap({ ease: 'effort', mood: 'calm', suggestedWindowStart: parseTime('12:50'), suggestedWindowEnd: parseTime('13:20'), utcOffsetMin: -300 }),
+      buildNap({
+        ease: 'effort',
+        mood: 'calm',
+        suggestedWindowStart: parseTime('12:50'),
+        suggestedWindowEnd: parseTime('13:20'),
+        utcOffsetMin: -300,
+      }),
       buildNap({ end: null, kind: 'night', source: 'voice', updatedAt: parseTime('13:00:00.123') }),
     ];
     const feeds = [buildFeed('11:00', { babyId, amountMl: 150, durationMin: 12 })];
     await owner.syncBaby(babyId, { cursor, sessions, feeds });
-    expect(await partner.syncBaby(babyId)).toMatchObject({ baby: buildBaby({ id: babyId }), sessions, feeds, hasMore: false });
+    expect(await partner.syncBaby(babyId)).toMatchObject({
+      baby: buildBaby({ id: babyId }),
+      sessions,
+      feeds,
+      hasMore: false,
+    });
   });
 
   test('a pull from the latest cursor is empty', async () => {
     const { owner, babyId, buildNap } = await createFamily();
     const { cursor } = await owner.syncBaby(babyId, { sessions: [buildNap()] });
-    expect(await owner.syncBaby(babyId, { cursor })).toMatchObject({ baby: null, sessions: [], feeds: [] });
+    expect(await owner.syncBaby(babyId, { cursor })).toMatchObject({
+      baby: null,
+      sessions: [],
+      feeds: [],
+    });
   });
 
   test.each([
@@ -49,7 +64,10 @@ describeContract(({ createUser, createFamily }) => {
   ])('rejects a session that %s and stores the rest', async (_, overrides) => {
     const { owner, babyId, buildNap } = await createFamily();
     const [invalid, valid] = [buildNap(overrides), buildNap()];
-    expect(await owner.syncBaby(babyId, { sessions: [invalid, valid] })).toMatchObject({ rejectedIds: [invalid.id], sessions: [valid] });
+    expect(await owner.syncBaby(babyId, { sessions: [invalid, valid] })).toMatchObject({
+      rejectedIds: [invalid.id],
+      sessions: [valid],
+    });
   });
 
   test('rejects a baby’s tombstone', async () => {
@@ -61,7 +79,9 @@ describeContract(({ createUser, createFamily }) => {
   test('refuses a request with 1,001 records', async () => {
     const { owner, babyId, buildNap } = await createFamily();
     const sessions = Array.from({ length: 1001 }, () => buildNap());
-    await expect(owner.syncBaby(babyId, { sessions })).rejects.toMatchObject({ code: 'payloadTooLarge' });
+    await expect(owner.syncBaby(babyId, { sessions })).rejects.toMatchObject({
+      code: 'payloadTooLarge',
+    });
   });
 
   test('pages a pull at 2,000 records', async () => {
@@ -77,7 +97,9 @@ describeContract(({ createUser, createFamily }) => {
 
   test('refuses a cursor that it did not issue', async () => {
     const { owner, babyId } = await createFamily();
-    await expect(owner.syncBaby(babyId, { cursor: '?' })).rejects.toMatchObject({ code: 'invalidCursor' });
+    await expect(owner.syncBaby(babyId, { cursor: '?' })).rejects.toMatchObject({
+      code: 'invalidCursor',
+    });
   });
 
   test('refuses a user without a share, whether or not the baby exists', async () => {

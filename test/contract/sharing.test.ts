@@ -23,14 +23,18 @@ describeContract(({ createUser, createFamily }) => {
     const { owner, babyId } = await createFamily();
     const { code } = await owner.api.createInvite(babyId);
     await (await createUser()).api.joinBaby({ code });
-    await expect((await createUser()).api.joinBaby({ code })).rejects.toMatchObject({ code: 'invalidJoinCode' });
+    await expect((await createUser()).api.joinBaby({ code })).rejects.toMatchObject({
+      code: 'invalidJoinCode',
+    });
   });
 
   test('a new invite replaces the previous one', async () => {
     const { owner, babyId } = await createFamily();
     const { code } = await owner.api.createInvite(babyId);
     await owner.api.createInvite(babyId);
-    await expect((await createUser()).api.joinBaby({ code })).rejects.toMatchObject({ code: 'invalidJoinCode' });
+    await expect((await createUser()).api.joinBaby({ code })).rejects.toMatchObject({
+      code: 'invalidJoinCode',
+    });
   });
 
   test('an owner who redeems their own code stays the owner', async () => {
@@ -49,19 +53,28 @@ describeContract(({ createUser, createFamily }) => {
 
   test('the owner cannot leave', async () => {
     const { owner, babyId } = await createFamily();
-    await expect(owner.api.removeMember(babyId, owner.userId)).rejects.toMatchObject({ code: 'ownerCannotLeave' });
+    await expect(owner.api.removeMember(babyId, owner.userId)).rejects.toMatchObject({
+      code: 'ownerCannotLeave',
+    });
   });
 
-  test.each(['owner', 'partner'] as const)('the %s can end the partner’s access', async (caller) => {
-    const family = await createFamily();
-    await family[caller].api.removeMember(family.babyId, family.partner.userId);
-    await expect(family.partner.syncBaby(family.babyId)).rejects.toMatchObject({ code: 'notMember' });
-  });
+  test.each(['owner', 'partner'] as const)(
+    'the %s can end the partner’s access',
+    async (caller) => {
+      const family = await createFamily();
+      await family[caller].api.removeMember(family.babyId, family.partner.userId);
+      await expect(family.partner.syncBaby(family.babyId)).rejects.toMatchObject({
+        code: 'notMember',
+      });
+    },
+  );
 
   test('the id of an erased baby stays reserved', async () => {
     const { owner, babyId } = await createFamily();
     await owner.api.eraseBaby(babyId);
-    await expect(owner.syncBaby(babyId, { baby: buildBaby({ id: babyId }) })).rejects.toMatchObject({ code: 'notMember' });
+    await expect(owner.syncBaby(babyId, { baby: buildBaby({ id: babyId }) })).rejects.toMatchObject(
+      { code: 'notMember' },
+    );
   });
 
   test.each([

@@ -10,14 +10,18 @@ function advanceClock(page: Page, durationMs: number) {
   }, durationMs);
 }
 
-test('a nap started on one phone can be ended on the other', async ({ previews: { owner, partner } }) => {
+test('a nap started on one phone can be ended on the other', async ({
+  previews: { owner, partner },
+}) => {
   await pressButton(owner, 'Start nap');
   await advanceClock(partner, 45 * 60_000);
   await pressButton(partner, 'End sleep');
   await expect(owner.getByRole('button', { name: 'Start nap' })).toBeVisible();
 });
 
-test('a nap logged in airplane mode reaches the partner on reconnecting', async ({ previews: { owner, partner } }) => {
+test('a nap logged in airplane mode reaches the partner on reconnecting', async ({
+  previews: { owner, partner },
+}) => {
   const partnerNap = partner.getByText('45 min · 1 nap');
   await owner.context().setOffline(true);
   await pressButton(owner, 'Start nap');

@@ -16,9 +16,24 @@ function respondWith(response: FakeResponse) {
 
 function pullFeed(overrides: object) {
   const time = '2027-01-09T11:00:00.000Z';
-  const feed = { id: 'feed-1', babyId: BABY_ID, time, type: 'bottle', amountMl: null, durationMin: null, utcOffsetMin: 0, updatedAt: time, deleted: false };
+  const feed = {
+    id: 'feed-1',
+    babyId: BABY_ID,
+    time,
+    type: 'bottle',
+    amountMl: null,
+    durationMin: null,
+    utcOffsetMin: 0,
+    updatedAt: time,
+    deleted: false,
+  };
   const page = { cursor: 'cursor-1', baby: null, sessions: [], feeds: [] };
-  const body = JSON.stringify({ ...page, hasMore: false, rejected: [], feeds: [{ ...feed, ...overrides }] });
+  const body = JSON.stringify({
+    ...page,
+    hasMore: false,
+    rejected: [],
+    feeds: [{ ...feed, ...overrides }],
+  });
   return respondWith({ status: 200, body }).api.exchangeChanges({ ...page, babyId: BABY_ID });
 }
 
@@ -39,9 +54,12 @@ test('a captive portal’s 200 does not count as a deleted account', async () =>
   await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'invalidResponse' });
 });
 
-test.each([{ time: 'yesterday' }, { type: 'soup' }, { deleted: undefined }])('refuses a response whose record has %o', async (overrides) => {
-  await expect(pullFeed(overrides)).rejects.toMatchObject({ code: 'invalidResponse' });
-});
+test.each([{ time: 'yesterday' }, { type: 'soup' }, { deleted: undefined }])(
+  'refuses a response whose record has %o',
+  async (overrides) => {
+    await expect(pullFeed(overrides)).rejects.toMatchObject({ code: 'invalidResponse' });
+  },
+);
 
 test('drops a field that a later server adds', async () => {
   const { feeds } = await pullFeed({ temperature: 37 });
@@ -49,13 +67,23 @@ test('drops a field that a later server adds', async () => {
 });
 
 test.each([
-  [buildErrorResponse('rateLimited', 1510), 'That’s a lot of tries in a short time. Try again in 26 min.'],
-  [{ status: 418, body: '{"code":"addedLater","message":"for developers"}' }, 'The server is having trouble. Try again in a little while.'],
+  [
+    buildErrorResponse('rateLimited', 1510),
+    'That’s a lot of tries in a short time. Try again in 26 minutes.',
+  ],
+  [
+    { status: 418, body: '{"code":"addedLater","message":"for developers"}' },
+    'The server is having trouble. Try again in a little while.',
+  ],
 ])('words the failure %j for the user', async (response, expectedText) => {
-  expect(await respondWith(response).api.listBabies().catch(describeRequestError)).toBe(expectedText);
+  expect(await respondWith(response).api.listBabies().catch(describeRequestError)).toBe(
+    expectedText,
+  );
 });
 
 test('a build without a server URL says so', async () => {
   const api = createApiClient({ transport: createTransport(null) });
-  expect(await api.listBabies().catch(describeRequestError)).toBe('This version of Napling has no sync server.');
+  expect(await api.listBabies().catch(describeRequestError)).toBe(
+    'This version of Napling has no sync server.',
+  );
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { InfoRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
@@ -35,7 +36,27 @@ export function PartnerScreen(): ReactElement {
       }
     >
       <SharingIntroduction />
-      {!isDeviceOnly && <SyncStatusCard baby={baby} />}
+      {isDeviceOnly ? (
+        <ListSection>
+          <InfoRow
+            icon="flash"
+            label="Always in step"
+            description="You both see the same sleeps and the same next nap"
+          />
+          <InfoRow
+            icon="airplane"
+            label="Works offline"
+            description="Entries catch up when you’re back online"
+          />
+          <InfoRow
+            icon="cloud"
+            label="Uses Napling’s server"
+            description="It stores your email, and your baby’s profile, sleeps and feeds"
+          />
+        </ListSection>
+      ) : (
+        <SyncStatusCard baby={baby} />
+      )}
       <ListSection>
         <JoinRow />
       </ListSection>

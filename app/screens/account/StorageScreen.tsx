@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { LinkRow } from '@/app/components/ListRow';
+import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { useAppState } from '@/app/hooks/useAppState';
@@ -18,6 +20,16 @@ export function StorageScreen(): ReactElement {
     <StackScreen title="Storage">
       {storageMode === 'sync' && <SyncSections selectedBaby={baby} />}
       <StorageModeSection />
+      {storageMode === 'local' && (
+        <ListSection title="Changing phones">
+          <LinkRow
+            icon="archive"
+            label="Save a backup file"
+            description="Moves your log without an account"
+            onPress={() => navigate('Backup')}
+          />
+        </ListSection>
+      )}
       <AccountSection baby={baby} />
       <Button
         variant="link"

@@ -30,11 +30,11 @@ export function StorageChoiceScreen({
 
   return (
     <StackScreen title="Where to keep the log" footer={footer}>
-      <View className="items-center">
+      <View className="grow items-center justify-center">
         {mode === 'local' ? (
-          <MoonIllustration isAwake={false} width={160} />
+          <MoonIllustration isAwake={false} width={180} />
         ) : (
-          <SharingIllustration height={120} />
+          <SharingIllustration height={135} />
         )}
       </View>
       <StorageModeOptions value={mode} onChange={setMode} />

@@ -16,18 +16,19 @@ export function DeleteAllDataSheet({ onClose }: { onClose(): void }): ReactEleme
   const runtime = useRuntime();
   const isSignedIn = useIsSignedIn();
   const serverCopyText = useAppState(describeServerCopy);
-  const [isAccountIncluded, setAccountIncluded] = useState(false);
+  const [isAccountSelected, setAccountSelected] = useState(false);
+  const isAccountIncluded = isSignedIn && isAccountSelected;
 
   const deleteAllData = async (): Promise<void> => {
     // The account goes first: if the server cannot be reached, nothing is deleted.
-    if (isSignedIn && isAccountIncluded) await runtime.sync.account.deleteAccount();
+    if (isAccountIncluded) await runtime.sync.account.deleteAccount();
     await runtime.deleteAllData();
   };
 
   return (
     <RequestSheet
       title="Delete all data?"
-      message="Every baby, sleep, feed, note, reminder and exported file is removed from this phone. This can’t be undone."
+      message="Every profile, sleep, feed, note, reminder and exported file is removed from this phone. This can’t be undone."
       confirmLabel={isAccountIncluded ? 'Delete data and account' : 'Delete everything'}
       isDestructive
       onConfirm={deleteAllData}
@@ -43,7 +44,7 @@ export function DeleteAllDataSheet({ onClose }: { onClose(): void }): ReactEleme
         <SwitchRow
           label="Also delete my account"
           isOn={isAccountIncluded}
-          onChange={setAccountIncluded}
+          onChange={setAccountSelected}
         />
       )}
     </RequestSheet>

@@ -11,10 +11,13 @@ afterEach(() => jest.restoreAllMocks());
 test.each([
   [0, [1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]],
   [1, [2000, 4000, 8000, 16_000, 32_000, 60_000, 60_000]],
-])('with a random value of %d the delay doubles up to its limit', (randomValue, expectedDelaysMs) => {
-  jest.spyOn(Math, 'random').mockReturnValue(randomValue);
-  expect([1, 2, 3, 4, 5, 6, 2000].map(getBackoffDelayMs)).toEqual(expectedDelaysMs);
-});
+])(
+  'with a random value of %d the delay doubles up to its limit',
+  (randomValue, expectedDelaysMs) => {
+    jest.spyOn(Math, 'random').mockReturnValue(randomValue);
+    expect([1, 2, 3, 4, 5, 6, 2000].map(getBackoffDelayMs)).toEqual(expectedDelaysMs);
+  },
+);
 
 test('requests during a run share one further run, which starts after it', async () => {
   const task = jest.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 100)));

@@ -13,23 +13,34 @@ const MAX_LATENCY_MS = 80;
 /** `value` is a random integer from 0 to 999. */
 type Operation = (device: TestDevice, value: number) => unknown;
 
-const pickItem = <T>(items: readonly T[] | undefined, value: number) => items?.[value % items.length];
+const pickItem = <T>(items: readonly T[] | undefined, value: number) =>
+  items?.[value % items.length];
 
 const OPERATIONS = {
   toggleSession({ store }) {
     const tap = { babyId: BABY_ID, at: store.clock.getNow() };
-    return store.getLog()?.openSession ? store.actions.endSession(tap) : store.actions.startNap('tap', tap);
+    return store.getLog()?.openSession
+      ? store.actions.endSession(tap)
+      : store.actions.startNap('tap', tap);
   },
   rateSession(device, value) {
     const session = pickItem(device.getSessions(), value);
-    return session && device.store.actions.updateSession(session, { mood: value < 500 ? 'calm' : 'fussy' });
+    return (
+      session &&
+      device.store.actions.updateSession(session, { mood: value < 500 ? 'calm' : 'fussy' })
+    );
   },
   deleteSession(device, value) {
     const session = pickItem(device.getSessions(), value);
     return session && device.store.actions.deleteSession(session);
   },
   addFeed: ({ store }, value) =>
-    store.actions.addFeed(BABY_ID, { time: store.clock.getNow(), type: 'bottle', amountMl: value + 1, durationMin: null }),
+    store.actions.addFeed(BABY_ID, {
+      time: store.clock.getNow(),
+      type: 'bottle',
+      amountMl: value + 1,
+      durationMin: null,
+    }),
   editFeed({ store }, value) {
     const feed = pickItem(store.getLog()?.feeds, value);
     return feed && store.actions.updateFeed(feed, { amountMl: value + 1 });
@@ -39,11 +50,14 @@ const OPERATIONS = {
     return feed && store.actions.deleteFeed(feed);
   },
   renameBaby: ({ store }, value) => store.actions.updateBaby(BABY_ID, { name: `Mila ${value}` }),
-  skewClock: ({ store: { clock } }, value) => clock.setNow(addMinutes(clock.getNow(), (value % 121) - 60)),
+  skewClock: ({ store: { clock } }, value) =>
+    clock.setNow(addMinutes(clock.getNow(), (value % 121) - 60)),
   setOnline: ({ network }, value) => network.setOnline(value % 2 === 0),
   setForeground: ({ appLifecycle }, value) => appLifecycle.setForeground(value % 2 === 0),
   switchMode: ({ store, sync }, value) =>
-    value % 2 === 0 ? sync.sharing.turnOnSync() : store.actions.updateSettings({ storageMode: 'local' }),
+    value % 2 === 0
+      ? sync.sharing.turnOnSync()
+      : store.actions.updateSettings({ storageMode: 'local' }),
   restartApp: (device) => device.restartApp(),
 } satisfies Record<string, Operation>;
 
@@ -124,7 +138,10 @@ export class Simulation {
     for (const record of await readAllRecords(device)) {
       const versions = [...new Set([record, ...(this.latestVersions.get(record.id) ?? [])])];
       const latestUpdatedAt = Math.max(...versions.map(({ updatedAt }) => updatedAt));
-      this.latestVersions.set(record.id, versions.filter(({ updatedAt }) => updatedAt === latestUpdatedAt));
+      this.latestVersions.set(
+        record.id,
+        versions.filter(({ updatedAt }) => updatedAt === latestUpdatedAt),
+      );
     }
   }
 }

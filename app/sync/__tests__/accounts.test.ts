@@ -3,7 +3,13 @@ import { buildRegularDays } from '@/test/schedules';
 import { connectInMemory, createApiClient } from '@/test/server/ApiUser';
 import { InMemoryServer } from '@/test/server/InMemoryServer';
 import { OWNER_EMAIL, signInAndSync } from '@/test/server/signIn';
-import { startDevice, startPartnerDevice, startSharedDevices, type TestDevice, waitUntilIdle } from '@/test/TestDevice';
+import {
+  startDevice,
+  startPartnerDevice,
+  startSharedDevices,
+  type TestDevice,
+  waitUntilIdle,
+} from '@/test/TestDevice';
 
 const OWN_BABY = buildBaby({ id: '00000000-0000-4000-8000-000000000002' });
 const OTHER_EMAIL = 'robin@example.com';
@@ -29,7 +35,12 @@ test('signing in does not upload a baby that the account may already have', asyn
 
 test('a baby added while sync is on is uploaded', async () => {
   const { owner } = await startSharedDevices();
-  await owner.store.actions.addBaby({ name: 'Theo', birthDate: '2026-09-09', premature: false, gestationalWeeks: null });
+  await owner.store.actions.addBaby({
+    name: 'Theo',
+    birthDate: '2026-09-09',
+    premature: false,
+    gestationalWeeks: null,
+  });
   expect(await listBabyIds(owner)).toHaveLength(2);
 });
 
@@ -121,7 +132,10 @@ describe('a partner with their own log of the baby', () => {
     const server = new InMemoryServer();
     const owner = await startDevice(server);
     await signInAndSync(owner.sync, server);
-    const partner = await startPartnerDevice(server, owner.sync, { babies: [OWN_BABY], sessions: [ownNap] });
+    const partner = await startPartnerDevice(server, owner.sync, {
+      babies: [OWN_BABY],
+      sessions: [ownNap],
+    });
     return { owner, partner };
   }
 

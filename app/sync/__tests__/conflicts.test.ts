@@ -29,7 +29,9 @@ describe('two phones start the same nap offline', () => {
     const { owner, partner } = await startOnBoth();
     await partner.store.tapEnd('14:00');
     await waitUntilIdle();
-    expect(owner.getSessions()).toMatchObject([{ start: parseTime('13:00'), end: parseTime('14:00') }]);
+    expect(owner.getSessions()).toMatchObject([
+      { start: parseTime('13:00'), end: parseTime('14:00') },
+    ]);
     expect(partner.getSessions()).toEqual(owner.getSessions());
   });
 });
@@ -93,6 +95,8 @@ describe('an offline phone ends a nap long after the other did', () => {
     const { owner, partner } = await endOnBoth();
     await owner.store.actions.revertEndConflict(getEndConflict(owner.store.getState(), BABY_ID));
     await waitUntilIdle();
-    expect(partner.getSessions()).toMatchObject([{ end: parseTime('14:00'), ease: 'easy', mood: 'calm' }]);
+    expect(partner.getSessions()).toMatchObject([
+      { end: parseTime('14:00'), ease: 'easy', mood: 'calm' },
+    ]);
   });
 });

@@ -17,7 +17,8 @@ const stepArbitrary = fc.record({
   delayMs: fc.constantFrom(0, 30, 100, 5000),
 });
 
-const indexById = (records: readonly VersionedRecord[]) => new Map(records.map((record) => [record.id, record]));
+const indexById = (records: readonly VersionedRecord[]) =>
+  new Map(records.map((record) => [record.id, record]));
 
 test('three devices converge on the latest version of every record', async () => {
   const property = fc.asyncProperty(

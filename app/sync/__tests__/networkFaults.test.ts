@@ -87,7 +87,12 @@ test('entries logged during a 503 reach the partner after a restart', async () =
   owner.network.interceptor = () => buildErrorResponse('unavailable', 5);
   await owner.logNap('09:00', '10:00');
   await owner.logNap('13:00', '14:00');
-  await owner.store.actions.addFeed(BABY_ID, { time: parseTime('11:00'), type: 'bottle', amountMl: 120, durationMin: null });
+  await owner.store.actions.addFeed(BABY_ID, {
+    time: parseTime('11:00'),
+    type: 'bottle',
+    amountMl: 120,
+    durationMin: null,
+  });
   await owner.restartApp();
   await waitUntilIdle();
 
@@ -103,7 +108,8 @@ test('entries logged during a 503 reach the partner after a restart', async () =
 
 test('an edit made while its record is in flight is sent afterwards', async () => {
   const { owner, partner } = await startSharedDevices();
-  owner.network.interceptor = (forward) => new Promise((resolve) => setTimeout(resolve, 1000, forward()));
+  owner.network.interceptor = (forward) =>
+    new Promise((resolve) => setTimeout(resolve, 1000, forward()));
   await owner.store.tapStart('13:00');
   await waitUntilIdle();
 

@@ -53,7 +53,9 @@ describe('401', () => {
 
 describe('403', () => {
   test('keeps the local copy and what was not sent', async () => {
-    const { owner, partner } = await startSharedDevices({ sessions: [buildSleepSession('06:00', '07:00')] });
+    const { owner, partner } = await startSharedDevices({
+      sessions: [buildSleepSession('06:00', '07:00')],
+    });
     await owner.sync.sharing.eraseServerCopy(BABY_ID);
     await partner.logNap('13:00', '14:00');
     await waitUntilIdle();
@@ -89,7 +91,10 @@ test('409: a server restored from a backup gets its lost records back', async ()
 });
 
 test('410: drops a record whose tombstone was cleared, and keeps synced and pending ones', async () => {
-  const [kept, deleted] = [buildSleepSession('04:00', '05:00'), buildSleepSession('06:00', '07:00')];
+  const [kept, deleted] = [
+    buildSleepSession('04:00', '05:00'),
+    buildSleepSession('06:00', '07:00'),
+  ];
   const { server, owner, partner } = await startSharedDevices({ sessions: [kept, deleted] });
   partner.network.setOnline(false);
   const pending = await partner.logNap('13:00', '14:00');
@@ -143,6 +148,13 @@ describe('a rejected record', () => {
     expect(owner.getSessions()).toEqual([invalid, valid]);
     expect(owner.getStatus()).toEqual({ type: 'recordsRejected', rejectedCount: 1 });
     expect(partner.getSessions()).toEqual([valid]);
+  });
+
+  test('is no longer reported once it is deleted', async () => {
+    const { owner } = await startSharedDevices({ sessions: [invalid] });
+    await owner.store.actions.deleteSession(invalid);
+    await waitUntilIdle();
+    expect(owner.getStatus().type).toBe('synced');
   });
 
   test('syncs once it is corrected', async () => {

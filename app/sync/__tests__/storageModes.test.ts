@@ -86,5 +86,22 @@ test('a restored backup of a shared baby keeps its id and the user’s role', as
 
   await signInAndSync(newPhone.sync, server, 'sam@example.com');
 
-  expect(Object.values(newPhone.store.getState().shares)).toMatchObject([{ babyId: BABY_ID, role: 'partner', isGone: false }]);
+  expect(Object.values(newPhone.store.getState().shares)).toMatchObject([
+    { babyId: BABY_ID, role: 'partner', isGone: false },
+  ]);
+});
+
+test('a restored backup of an erased baby can be uploaded as a new log', async () => {
+  const { server, owner } = await startSharedDevices({ sessions: buildRegularDays(2) });
+  await owner.sync.sharing.eraseServerCopy(BABY_ID);
+  const newPhone = await startDevice(server, { babies: [] });
+  await newPhone.store.actions.restoreBackup(await owner.store.actions.createBackup());
+  await signInAndSync(newPhone.sync, server);
+  expect(newPhone.getStatus()).toEqual({ type: 'shareGone' });
+
+  await newPhone.sync.sharing.uploadBaby(BABY_ID);
+  await waitUntilIdle();
+
+  const [{ babyId }] = await newPhone.sync.api.listBabies();
+  expect(server.getRecordLog(babyId).getRecords().sessions).toHaveLength(8);
 });

@@ -10,9 +10,12 @@ test.each([
   expect(parseSignInCode(text)).toBe(expectedCode);
 });
 
-test.each(['k7mw-4qxd', ' K7MW 4QXD\n', 'K7MW4QXDZ', 'napling://join/K7MW4QXD'])('reads the join code in %j', (text) => {
-  expect(parseJoinCode(text)).toBe('K7MW4QXD');
-});
+test.each(['k7mw-4qxd', ' K7MW 4QXD\n', 'K7MW4QXDZ', 'napling://join/K7MW4QXD'])(
+  'reads the join code in %j',
+  (text) => {
+    expect(parseJoinCode(text)).toBe('K7MW4QXD');
+  },
+);
 
 test('reads the join code in a pasted invitation', () => {
   expect(parseJoinCode(formatInvitation('Mila', 'K7MW4QXD'))).toBe('K7MW4QXD');

@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBaby, buildSleepSession } from '@/test/builders';
-import { openSharingScreen, renderInvitedApp, renderOwnerApp, renderPartnerApp, signInWithEmail } from '@/test/renderSyncedApp';
+import {
+  openSharingScreen,
+  renderInvitedApp,
+  renderOwnerApp,
+  renderPartnerApp,
+  signInWithEmail,
+} from '@/test/renderSyncedApp';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
 import { enterText, pressButton } from '@/test/userActions';
 
@@ -34,7 +40,10 @@ test('a wrong invite code can be corrected without signing in again', async () =
 test('a partner with their own log is offered to move its entries', async () => {
   const ownBaby = buildBaby({ id: '00000000-0000-4000-8000-000000000002', name: 'Millie' });
   const ownNap = buildSleepSession('09:00', '10:00', { babyId: ownBaby.id });
-  const { server, joinCode, owner } = await renderInvitedApp({ babies: [ownBaby], sessions: [ownNap] });
+  const { server, joinCode, owner } = await renderInvitedApp({
+    babies: [ownBaby],
+    sessions: [ownNap],
+  });
   await openSharingScreen('Partner');
   await submitJoinCode(joinCode);
   await signInWithEmail(server, PARTNER_EMAIL);
@@ -51,7 +60,9 @@ test('Send invite shares the link and the code', async () => {
   await pressButton('Invite someone else');
   await pressButton('Send invite');
   expect(services.textSharing.sharedMessages).toEqual([
-    expect.stringMatching(/^Join Mila’s sleep log in Napling: napling:\/\/join\/(\w{4})(\w{4})\n.*enter \1-\2\./s),
+    expect.stringMatching(
+      /^Join Mila’s sleep log in Napling: napling:\/\/join\/(\w{4})(\w{4})\n.*enter \1-\2\./s,
+    ),
   ]);
 });
 
@@ -90,4 +101,11 @@ test('a partner who leaves keeps the log on the phone', async () => {
   await pressButton('Leave this log');
   await pressButton('Leave');
   expect(await screen.findByText('Mila’s log isn’t being synced.')).toBeOnTheScreen();
+});
+
+test('an invite link fills in the code and sends nothing by itself', async () => {
+  const { services, joinCode } = await renderInvitedApp();
+  await act(async () => services.deepLinks.openUrl(`napling://join/${joinCode}`));
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(joinCode);
+  expect(services.network.requests).toEqual([]);
 });

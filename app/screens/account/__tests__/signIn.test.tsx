@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { submitBabySetup } from '@/test/onboarding';
-import { renderConnectedApp, renderInvitedApp, signInWithEmail, submitEmail } from '@/test/renderSyncedApp';
+import {
+  renderConnectedApp,
+  renderInvitedApp,
+  signInWithEmail,
+  submitEmail,
+} from '@/test/renderSyncedApp';
 import { buildErrorResponse } from '@/test/server/inMemory/RouteError';
 import { OWNER_EMAIL } from '@/test/server/signIn';
 import { chooseOption, enterText, pressButton } from '@/test/userActions';
@@ -39,7 +44,9 @@ test('onboarding with sync uploads the new baby', async () => {
   await chooseSyncInOnboarding();
   await signInWithEmail(server, OWNER_EMAIL);
   await findHomeTab();
-  await waitFor(() => expect(server.getRecordLog(getLog().baby.id).getRecords().baby?.name).toBe('Mila'));
+  await waitFor(() =>
+    expect(server.getRecordLog(getLog().baby.id).getRecords().baby?.name).toBe('Mila'),
+  );
 });
 
 test('onboarding with sync does not add a baby that the account already has', async () => {
@@ -65,7 +72,8 @@ test('a parent who chose sync while offline can start on the phone', async () =>
 
 test('a failure after the code was accepted is retried without a new code', async () => {
   const { server, services } = await renderInvitedApp();
-  services.network.interceptor = (forward, { path }) => (path === '/babies' ? buildErrorResponse('internalError') : forward());
+  services.network.interceptor = (forward, { path }) =>
+    path === '/babies' ? buildErrorResponse('internalError') : forward();
   await openSignIn();
   await signInWithEmail(server, OWNER_EMAIL);
   await screen.findByText('Almost there');
@@ -80,7 +88,9 @@ test('a mistyped address is refused before any request', async () => {
   const { services } = await renderConnectedApp({ babies: [] });
   await openSignIn();
   await submitEmail('alex@example');
-  expect(await screen.findByRole('alert')).toHaveTextContent('Enter an email address like name@example.com.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Enter an email address like name@example.com.',
+  );
   expect(services.network.requests).toEqual([]);
 });
 

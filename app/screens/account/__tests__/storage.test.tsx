@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { BABY_ID, buildSleepSession } from '@/test/builders';
-import { openSharingScreen, renderConnectedApp, renderOwnerApp, renderPartnerApp, signInWithEmail } from '@/test/renderSyncedApp';
+import {
+  openSharingScreen,
+  renderConnectedApp,
+  renderOwnerApp,
+  renderPartnerApp,
+  signInWithEmail,
+} from '@/test/renderSyncedApp';
 import { OWNER_EMAIL } from '@/test/server/signIn';
 import { chooseOption, pressButton } from '@/test/userActions';
 
@@ -73,7 +79,12 @@ test('lists a record that the server rejected', async () => {
 test('a baby that was removed from the phone can be downloaded again', async () => {
   const { store, sync } = (await renderOwnerApp()).runtime;
   await act(async () => {
-    await store.actions.addBaby({ name: 'Theo', birthDate: '2026-09-09', premature: false, gestationalWeeks: null });
+    await store.actions.addBaby({
+      name: 'Theo',
+      birthDate: '2026-09-09',
+      premature: false,
+      gestationalWeeks: null,
+    });
     await store.actions.removeBaby(BABY_ID);
     await sync.syncNow();
   });
@@ -91,5 +102,9 @@ test.each([
   await openSharingScreen('Storage');
   await pressButton(rowName);
   await pressButton(confirmLabel);
-  expect(runtime.store.getState()).toMatchObject({ account: null, settings: { storageMode: 'local' }, logs: [{ sessions }] });
+  expect(runtime.store.getState()).toMatchObject({
+    account: null,
+    settings: { storageMode: 'local' },
+    logs: [{ sessions }],
+  });
 });

@@ -39,7 +39,7 @@ export function JoinedStep({ babyId }: { babyId: string }): ReactElement {
       <EmptyState
         isMoonAwake
         title={`You now share ${joinedLog.baby.name}’s log`}
-        message="What either of you logs shows on both phones."
+        message="Every sleep shows on both phones."
       />
       <MoveEntriesSection sources={ownLogs} targets={[joinedLog]} />
     </StackScreen>

@@ -28,8 +28,7 @@ export function InviteCard({ invite: { code, expiresAt } }: { invite: Invite }):
       </Text>
       <Text variant="strong" className="text-center">{`Works once, until ${expiryText}`}</Text>
       <Text variant="detail" tone="muted" className="text-center">
-        Your partner enters it in Napling under “Join or sign in”. They can then see and edit the
-        whole log.
+        Your partner enters it under “Join or sign in”, and can then see and edit the whole log.
       </Text>
     </Card>
   );

@@ -13,7 +13,7 @@ export function SharingIntroduction(): ReactElement {
         Two phones, one log
       </Text>
       <Text tone="muted" className="text-center">
-        Start a nap on one phone and end it on the other.
+        Start a nap on one, end it on the other.
       </Text>
     </View>
   );

@@ -10,6 +10,7 @@ import { Text } from '@/app/components/ui/Text';
 import { useSync } from '@/app/hooks/useSync';
 
 import { ResendButton } from './ResendButton';
+import { SignInIntroduction } from './SignInIntroduction';
 import { parseSignInCode, SIGN_IN_CODE_LENGTH } from '../codes';
 import { CodeField } from '../parts/CodeField';
 
@@ -55,9 +56,9 @@ export function CodeStep({
         />
       }
     >
-      <Text tone="muted" className="px-1">
+      <SignInIntroduction>
         A six-digit code is on its way to <Text className="font-body-extrabold">{email}</Text>
-      </Text>
+      </SignInIntroduction>
       <CodeField
         label="Sign-in code"
         hint="It works for 10 minutes. It may land in your spam folder."

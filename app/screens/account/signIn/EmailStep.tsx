@@ -2,15 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import * as z from 'zod/mini';
 
-import { ApiError } from '@/app/api/ApiError';
+import { ApiError, getApiErrorCode } from '@/app/api/ApiError';
 import { describeRequestError } from '@/app/api/describeRequestError';
 import { InfoRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
-import { Text } from '@/app/components/ui/Text';
+import { FieldError } from '@/app/components/ui/FieldError';
 import { TextField } from '@/app/components/ui/TextField';
 import { useSync } from '@/app/hooks/useSync';
+
+import { SignInIntroduction } from './SignInIntroduction';
 
 /** Catches typing mistakes without a connection. The server has the complete rule. */
 const emailSchema = z.email({ pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/ });
@@ -40,6 +42,7 @@ export function EmailStep({
       onCodeSent(email);
     },
   });
+  const isEmailInvalid = getApiErrorCode(request.error) === 'invalidEmail';
   const requestCode = (): void => {
     if (!request.isPending) request.mutate();
   };
@@ -49,14 +52,12 @@ export function EmailStep({
       title="Sign in"
       footer={<Button label="Send code" isBusy={request.isPending} onPress={requestCode} />}
     >
-      <Text tone="muted" className="px-1">
-        {introduction}
-      </Text>
+      <SignInIntroduction>{introduction}</SignInIntroduction>
       <TextField
         label="Email"
         placeholder="name@example.com"
         value={emailText}
-        error={request.isError ? describeRequestError(request.error) : undefined}
+        error={isEmailInvalid ? describeRequestError(request.error) : undefined}
         onChangeText={(text) => {
           setEmailText(text);
           if (request.isError) request.reset();
@@ -70,6 +71,10 @@ export function EmailStep({
         enterKeyHint="send"
         maxLength={254}
       />
+      {request.isError && !isEmailInvalid && (
+        <FieldError message={describeRequestError(request.error)} />
+      )}
+      {secondaryAction}
       <ListSection>
         <InfoRow
           icon="key"
@@ -82,7 +87,6 @@ export function EmailStep({
           description="Your address is used to sign in, and shown to people you share a log with."
         />
       </ListSection>
-      {secondaryAction}
     </StackScreen>
   );
 }

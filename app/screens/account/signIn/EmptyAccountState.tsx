@@ -12,9 +12,9 @@ export function EmptyAccountState(): ReactElement {
   const navigation = useAppNavigation();
   const { account } = useSync();
   const save = useSave();
-  const email = useAppState((state) => state.account?.email ?? 'This account');
+  const email = useAppState((state) => state.account?.email ?? 'this account');
   return (
-    <EmptyState title="No log here yet" message={`${email} has no baby so far.`}>
+    <EmptyState title="No log here yet" message={`Nothing has been synced with ${email}.`}>
       <Button label="Set up a baby" onPress={() => navigation.replace('BabySetup')} />
       <Button
         variant="secondary"

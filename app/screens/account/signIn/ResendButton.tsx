@@ -37,7 +37,7 @@ export function ResendButton({ email, onCodeSent }: ResendButtonProps): ReactEle
   const remainingSeconds = Math.ceil((sentAt + RESEND_DELAY_MS - now) / SECOND_MS);
   if (remainingSeconds > 0) {
     return (
-      <Text tone="muted" className="py-4 text-center">
+      <Text variant="detail" tone="muted" className="py-[17px] text-center">
         {`You can ask for a new code in ${remainingSeconds} s`}
       </Text>
     );

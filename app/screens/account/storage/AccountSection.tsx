@@ -35,7 +35,7 @@ export function AccountSection({ baby }: { baby: Baby }): ReactElement | null {
           label="Erase the server’s copy"
           tone="danger"
           sheet={{
-            title: `Erase ${baby.name} from the server?`,
+            title: `Erase the server’s copy of ${baby.name}’s log?`,
             message:
               'Sharing ends for everyone, and report links stop working. Each phone, including this one, keeps its own copy.',
             confirmLabel: 'Erase from the server',

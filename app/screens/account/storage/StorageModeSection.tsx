@@ -43,7 +43,7 @@ export function StorageModeSection(): ReactElement {
       {requestedMode === 'sync' && (
         <RequestSheet
           title="Turn on sync?"
-          message={uploadText ?? 'What you’ve logged since sync was last on will be uploaded.'}
+          message={uploadText ?? 'Logs that are in your account catch up in both directions.'}
           confirmLabel="Turn on sync"
           onConfirm={() => sharing.turnOnSync()}
           onClose={closeSheet}

@@ -31,7 +31,9 @@ test('deleting the account too passes the log to the partner', async () => {
   const { partner } = await renderOwnerApp({ sessions });
   await deleteDataAndAccount();
   await screen.findByRole('button', { name: 'Get started' });
-  expect(await partner.sync.api.listMembers(BABY_ID)).toMatchObject([{ email: PARTNER_EMAIL, role: 'owner' }]);
+  expect(await partner.sync.api.listMembers(BABY_ID)).toMatchObject([
+    { email: PARTNER_EMAIL, role: 'owner' },
+  ]);
 });
 
 test('deletes nothing when the account cannot be deleted', async () => {
