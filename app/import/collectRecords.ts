@@ -66,7 +66,7 @@ export async function collectRecords(
     const draft = readSession(row, times, now);
     if (isSkip(draft)) return draft;
     if (log && validateSession(draft, { log, now })?.overlap) return { reason: 'alreadyLogged' };
-    sessionRows.push({ lineNumber: row.lineNumber, draft });
+    sessionRows.push({ row, draft });
     return null;
   }
 
@@ -88,22 +88,26 @@ export async function collectRecords(
     return row.activity === 'sleep' ? addSession(row, times) : addFeed(row, times);
   }
 
+  function skipRow({ lineNumber, cells, start }: ImportRow, skip: Skip): void {
+    const startCells = start?.dateText ? [cells.start] : [cells.startDate, cells.start];
+    skippedRows.push({ lineNumber, startText: startCells.join(' ').trim(), ...skip });
+  }
+
   await forEachWithProgress(
     rows,
     (row) => {
       const skip = addRow(row);
-      if (skip) skippedRows.push({ lineNumber: row.lineNumber, ...skip });
+      if (skip) skipRow(row, skip);
     },
     onProgress,
   );
 
-  const merged = mergeOverlaps(sessionRows);
+  const { drafts, rejectedRows } = mergeOverlaps(sessionRows);
+  for (const row of rejectedRows) skipRow(row, { reason: 'tooLongWhenMerged' });
   return {
-    sessions: inferKinds(merged.drafts),
+    sessions: inferKinds(drafts),
     feeds: [...feedsByKey.values()].sort((first, second) => first.time - second.time),
-    skippedRows: [...skippedRows, ...merged.skippedRows].sort(
-      (first, second) => first.lineNumber - second.lineNumber,
-    ),
-    mergedRowCount: sessionRows.length - merged.drafts.length - merged.skippedRows.length,
+    skippedRows: skippedRows.sort((first, second) => first.lineNumber - second.lineNumber),
+    mergedRowCount: sessionRows.length - drafts.length - rejectedRows.length,
   };
 }

@@ -1,7 +1,7 @@
 import { MAX_SESSION_DURATION_MIN } from '@/app/domain/records';
 
 import type { Skip, SkipReason } from './importedRecords';
-import type { ImportError, ImportErrorCode } from './ImportError';
+import { ImportError, type ImportErrorCode } from './ImportError';
 import { MAX_FILE_SIZE_MB } from './readImportFile';
 
 export interface ProblemText {
@@ -23,7 +23,7 @@ const ERROR_TEXTS: Record<ImportErrorCode, ProblemText> = {
   unknownColumns: {
     title: 'No sleep columns found',
     message:
-      'Napling reads CSV files with a “Start” column and an “End” or “Duration” column. Save an Excel or Numbers file as CSV (UTF-8) first. For a zip, open it and choose the sleep file inside.',
+      'Napling looks for “Start”, with “End” or “Duration”, in a CSV file. Save a spreadsheet as CSV (UTF-8) first, or open a zip and choose the sleep file inside.',
   },
   notSleepFile: {
     title: 'This is not a sleep log',
@@ -73,7 +73,15 @@ const SKIP_TEXTS: Record<SkipReason, string> = {
   alreadyLogged: 'Already logged at that time',
 };
 
-export function describeImportError({ code, lineNumber }: ImportError): ProblemText {
+const READ_FAILURE_TEXT: ProblemText = {
+  title: 'This file couldn’t be opened',
+  message: 'It may still be downloading, or not be a text file. Napling reads CSV (UTF-8).',
+};
+
+/** An error other than an `ImportError` comes from the device, which could not supply the text. */
+export function describeImportError(error: unknown): ProblemText {
+  if (!(error instanceof ImportError)) return READ_FAILURE_TEXT;
+  const { code, lineNumber } = error;
   const { title, message } = ERROR_TEXTS[code];
   return { title: lineNumber === null ? title : `${title} on line ${lineNumber}`, message };
 }

@@ -1,6 +1,6 @@
 import { normalizeCell, normalizeLabel } from './cells/normalizeText';
 import { parseLeadingRows } from './csv';
-import { APP_FORMATS } from './formats/appFormats';
+import { NAPLING_FORMAT, OTHER_APP_FORMATS } from './formats/appFormats';
 import { type Field, FIELDS, type ImportFormat } from './formats/importFormat';
 import { SPREADSHEET_FORMAT } from './formats/spreadsheetFormat';
 import { ImportError } from './ImportError';
@@ -9,7 +9,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Columns of the feeding, pumping and play files that some apps export beside the sleep file. */
 const OTHER_ACTIVITY_PATTERN =
-  /amount|^(start)?side$|^(left|right)|method|milestone|otheractivity|startcondition|feed|diaper/;
+  /amount|^(start)?side$|^(left|right)|milestone|otheractivity|startcondition|feed(ing)?type/;
 const SLEEP_PATTERN = /sleep|slept|nap(?!p)|bed|w[ao]ke/;
 const NUMBERED_NAP_PATTERN = /nap\d|\d(st|nd|rd|th)nap|(first|second|morning|afternoon)nap/;
 
@@ -91,7 +91,7 @@ function hasSeveralSleepsPerRow(labels: readonly string[], startLabel?: string):
  */
 export function detectLayout(text: string): Layout {
   const candidates = listHeaderCandidates(text);
-  const [layout] = [...APP_FORMATS, SPREADSHEET_FORMAT]
+  const [layout] = [NAPLING_FORMAT, ...OTHER_APP_FORMATS, SPREADSHEET_FORMAT]
     .flatMap((format) =>
       candidates.map((candidate) => ({
         ...candidate,

@@ -40,6 +40,8 @@ export interface Skip {
 
 export interface SkippedRow extends Skip {
   lineNumber: number;
+  /** The row's start as the file spells it, by which a parent can recognise the row. */
+  startText: string;
 }
 
 export function isSkip<T>(value: T | Skip): value is Skip {

@@ -1,17 +1,19 @@
 import { MAX_SESSION_DURATION_MIN } from '@/app/domain/records';
 import { getMinutesBetween } from '@/app/domain/time';
 
-import type { SessionDraft, SkippedRow } from './importedRecords';
+import type { SessionDraft } from './importedRecords';
+import type { ImportRow } from './importRow';
 
 export interface SessionRow {
-  lineNumber: number;
+  row: ImportRow;
   draft: SessionDraft;
 }
 
 interface MergeResult {
   /** Ascending by `start`, without overlaps. */
   drafts: SessionDraft[];
-  skippedRows: SkippedRow[];
+  /** Rows left out because merging them would pass the longest duration. */
+  rejectedRows: ImportRow[];
 }
 
 /** Ease describes the start and mood the end, so each comes from the row that has that edge. */
@@ -29,17 +31,17 @@ function mergeDrafts(earlier: SessionDraft, later: SessionDraft): SessionDraft {
 /** Joins rows that overlap. Rows that only touch stay separate. */
 export function mergeOverlaps(rows: readonly SessionRow[]): MergeResult {
   const drafts: SessionDraft[] = [];
-  const skippedRows: SkippedRow[] = [];
+  const rejectedRows: ImportRow[] = [];
   const sortedRows = [...rows].sort((first, second) => first.draft.start - second.draft.start);
-  for (const { lineNumber, draft } of sortedRows) {
+  for (const { row, draft } of sortedRows) {
     const previous = drafts.at(-1);
     if (!previous || draft.start >= previous.end) {
       drafts.push(draft);
     } else if (getMinutesBetween(previous.start, draft.end) > MAX_SESSION_DURATION_MIN) {
-      skippedRows.push({ lineNumber, reason: 'tooLongWhenMerged' });
+      rejectedRows.push(row);
     } else {
       drafts[drafts.length - 1] = mergeDrafts(previous, draft);
     }
   }
-  return { drafts, skippedRows };
+  return { drafts, rejectedRows };
 }

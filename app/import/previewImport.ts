@@ -26,17 +26,23 @@ export interface ChildQuestion {
   children: readonly LabelCount[];
 }
 
+/** The local dates on which the first and last records start. */
+export interface DateSpan {
+  first: CalendarDate;
+  last: CalendarDate;
+}
+
 export interface ImportPreview extends CollectedRecords {
   type: 'preview';
   formatName: string;
-  /** The local dates on which the first and last records start. Null without records. */
-  dateSpan: { first: CalendarDate; last: CalendarDate } | null;
+  /** Null when there is no record to add. */
+  dateSpan: DateSpan | null;
   otherActivities: readonly LabelCount[];
 }
 
 export type PreviewResult = ChildQuestion | DateOrderQuestion | ImportPreview;
 
-function getDateSpan({ sessions, feeds }: CollectedRecords): ImportPreview['dateSpan'] {
+function getDateSpan({ sessions, feeds }: CollectedRecords): DateSpan | null {
   const dates = [sessions[0], sessions.at(-1), feeds[0], feeds.at(-1)]
     .filter((record) => record !== undefined)
     .map((record) => {

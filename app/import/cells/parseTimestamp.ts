@@ -19,10 +19,10 @@ const TIME = String.raw`(\d{1,2})(?:(?:[:.]| ?h ?)(\d\d)(?:[:.](\d\d)(?:[.,]\d+)
 const DAY_PERIOD = String.raw`(?:([ap])\.? ?(?:m\.?)?)?`;
 /** `Z`, `UTC`, `+01:00`, `-0500` or `GMT+01`. */
 const OFFSET = String.raw`(z|utc|gmt)?(?:([+-])([01]\d):?([0-5]\d)?)?`;
-const TIMESTAMP_PATTERN = new RegExp(`^(?:(.*?)[ ,t])??${TIME} *${DAY_PERIOD} *${OFFSET}$`, 'i');
+const TIMESTAMP_PATTERN = new RegExp(`^(?:(.*?)[ ,t])??${TIME} ?${DAY_PERIOD} ?${OFFSET}$`, 'i');
 
 /** What locales put between the date and the time. */
-const CONNECTOR_PATTERN = /(?: (?:at|um|à|kl\.?|klo|-))?[ ,]*$/i;
+const CONNECTOR_PATTERN = /(?: (?:at|um|à|kl\.?|klo|-))?,?$/i;
 
 /** Chinese, Japanese and Korean put the day period before the time. */
 function moveDayPeriodToEnd(text: string): string {

@@ -1,6 +1,6 @@
 import type { ImportFormat } from './importFormat';
 
-const NAPLING: ImportFormat = {
+export const NAPLING_FORMAT: ImportFormat = {
   name: 'Napling',
   headers: {
     startDate: ['date'],
@@ -105,12 +105,11 @@ const GLOW: ImportFormat = {
   requiredFields: [],
 };
 
-export const APP_FORMATS: readonly ImportFormat[] = [
+export const OTHER_APP_FORMATS: readonly ImportFormat[] = [
   HUCKLEBERRY,
   BABY_TRACKER,
   NARA,
   GLOW,
   BABY_CONNECT,
   BABY_BUDDY,
-  NAPLING,
 ];
