@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/app/components/EmptyState';
+import { Button } from '@/app/components/ui/Button';
+import { useShowToast } from '@/app/context/ToastContext';
+import { useActions } from '@/app/hooks/useAppState';
+import { useSave } from '@/app/hooks/useSave';
+import { useAppNavigation } from '@/app/screens/routes';
+import type { ImportReceipt } from '@/app/store/actions/importActions';
+
+import { describeRecordCounts } from './describePreview';
+import { StepFrame } from './StepFrame';
+
+interface ResultStepProps {
+  receipt: ImportReceipt;
+  babyName: string;
+  onUndone(): void;
+}
+
+export function ResultStep({ receipt, babyName, onUndone }: ResultStepProps): ReactElement {
+  const navigation = useAppNavigation();
+  const actions = useActions();
+  const save = useSave();
+  const showToast = useShowToast();
+  const undo = useMutation({
+    mutationFn: () => actions.undoImport(receipt),
+    onSuccess() {
+      showToast({ message: 'Import undone' });
+      onUndone();
+    },
+  });
+
+  const countText = describeRecordCounts(receipt.sessionIds.length, receipt.feedIds.length);
+  const message = `Added ${countText} to ${babyName}’s log.`;
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        icon="arrow-undo"
+        label="Undo import"
+        isBusy={undo.isPending}
+        onPress={() => save(undo.mutateAsync)}
+      />
+      <Button label="Done" onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <StepFrame announcement={message} footer={footer}>
+      <EmptyState isMoonAwake title="History imported" message={message} />
+    </StepFrame>
+  );
+}

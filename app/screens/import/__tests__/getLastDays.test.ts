@@ -1,0 +1,30 @@
+import { parseTime } from '@/test/builders';
+
+import { getLastDays } from '../getLastDays';
+
+const buildNight = (start: string, end: string, utcOffsetMin = 0) => ({
+  kind: 'night' as const,
+  start: parseTime(start),
+  end: parseTime(end),
+  ease: null,
+  mood: null,
+  utcOffsetMin,
+});
+
+test('splits a night at the midnight of the place where it was logged', () => {
+  const days = getLastDays([buildNight('2026-10-21 23:00', '2026-10-22 08:00', -300)]);
+
+  expect(days).toEqual([
+    { dayStart: parseTime('2026-10-21'), blocks: [{ kind: 'night', left: 0.75, right: 1 }] },
+    { dayStart: parseTime('2026-10-22'), blocks: [{ kind: 'night', left: 0, right: 0.125 }] },
+  ]);
+});
+
+test('starts six days before the last day of a longer file', () => {
+  const days = getLastDays([
+    buildNight('2026-09-01 20:00', '2026-09-01 23:00'),
+    buildNight('2026-10-21 20:00', '2026-10-21 23:00'),
+  ]);
+
+  expect(days[0]?.dayStart).toBe(parseTime('2026-10-15'));
+});
