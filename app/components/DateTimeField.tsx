@@ -40,7 +40,7 @@ export function DateTimeField({
             text={texts[part]}
             hasError={error !== undefined}
             onChange={(picked) => onChange({ part, value: picked })}
-            className={part === 'date' ? 'flex-[6]' : 'flex-[5]'}
+            className="flex-1"
           />
         ))}
       </View>

@@ -8,8 +8,10 @@ import { Icon } from './ui/Icon';
 
 const ICONS = { ...SLEEP_KIND_ICONS, feed: 'water' } as const;
 
+export type RecordKind = keyof typeof ICONS;
+
 interface RecordIconProps {
-  kind: keyof typeof ICONS;
+  kind: RecordKind;
   size?: number;
 }
 

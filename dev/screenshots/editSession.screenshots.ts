@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createScenario } from '@/dev/demo/scenarios';
-import { openTab, pressButton } from '@/dev/playwright/openPreview';
-import { pickValue } from '@/dev/playwright/pickValue';
+import { openTab, pickValue, pressButton } from '@/dev/playwright/openPreview';
 import type { Seed } from '@/dev/seedKeyValueStore';
 
 import { defineScreenshot } from './defineScreenshot';
@@ -36,6 +35,11 @@ defineScreenshot('edit-session-new', { scenario: 'first-launch' }, async (page) 
   await pressButton(page, 'Add a past sleep');
 });
 defineScreenshot('edit-session-existing', USUAL_DAY, openNap);
+defineScreenshot('edit-session-last-year', USUAL_DAY, async (page) => {
+  await openTab(page, 'Timeline');
+  await pickValue(page, /Go to a date$/, '2026-12-23');
+  await openNap(page);
+});
 defineScreenshot('edit-session-open', { scenario: 'napping' }, (page) =>
   openNap(page, /^Nap, Since/),
 );

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openDay } from '@/dev/playwright/openDay';
-import { pressButton } from '@/dev/playwright/openPreview';
-import { pickValue } from '@/dev/playwright/pickValue';
+import { pickValue, pressButton } from '@/dev/playwright/openPreview';
 
 import { defineScreenshot } from './defineScreenshot';
 

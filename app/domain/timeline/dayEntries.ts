@@ -25,7 +25,7 @@ function findWakeEntry(log: BabyLog, end: Instant, isOngoing: boolean): WakeEntr
     (first, second) => second.end - first.end,
   );
   if (!previous) return null;
-  const durationMin = getMinutesBetween(previous.end, end);
+  const durationMin = Math.floor(getMinutesBetween(previous.end, end));
   if (durationMin < 1) return null;
   return { type: 'wake', time: shiftSession(previous).end, durationMin, isOngoing };
 }

@@ -22,7 +22,7 @@ export interface TimelineDay {
   /** Shifted copies. */
   feeds: Feed[];
   suggestedWindows: Interval[];
-  /** Overlapping time counts once. */
+  /** Completed minutes. Overlapping time counts once. */
   sleepMin: number;
   /** The naps that start on this day. */
   napCount: number;
@@ -36,12 +36,10 @@ function createBlock(session: SleepSession, now: Instant): TimelineBlock {
   return { session, shiftMs, start: start + shiftMs, end: end + shiftMs };
 }
 
-function getStoredWindows(sessions: readonly SleepSession[]): Interval[] {
-  return sessions
-    .map(shiftSession)
-    .flatMap(({ suggestedWindowStart: start, suggestedWindowEnd: end }) =>
-      start === null || end === null ? [] : { start, end },
-    );
+/** The travel-shifted window that was shown when `session` started, if there was one. */
+export function getStoredWindow(session: SleepSession): Interval | null {
+  const { suggestedWindowStart: start, suggestedWindowEnd: end } = shiftSession(session);
+  return start === null || end === null ? null : { start, end };
 }
 
 /** Measured on instants: after a flight west, separate sleeps can share wall-clock times. */
@@ -81,8 +79,11 @@ export function computeTimelineDay(log: BabyLog, instant: Instant, now: Instant)
     feeds: getFeedsIn(log.feeds, searchPeriod)
       .map(shiftFeed)
       .filter(({ time }) => time >= period.start && time < period.end),
-    suggestedWindows: clipIntervals(getStoredWindows(sessions), period),
-    sleepMin: getSleepMin(blocks),
+    suggestedWindows: clipIntervals(
+      sessions.flatMap((session) => getStoredWindow(session) ?? []),
+      period,
+    ),
+    sleepMin: Math.floor(getSleepMin(blocks)),
     napCount: blocks.filter((block) => block.session.kind === 'nap' && isFirstBlock(block)).length,
   };
 }

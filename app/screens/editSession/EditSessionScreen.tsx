@@ -5,6 +5,7 @@ import { StackScreen } from '@/app/components/StackScreen';
 import { TravelNotice } from '@/app/components/TravelNotice';
 import { UnsavedChangesGuard } from '@/app/components/UnsavedChangesGuard';
 import { setFields, setKind } from '@/app/domain/drafts/sessionDraft';
+import { getStoredWindow } from '@/app/domain/timeline/timelineDay';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useNow } from '@/app/hooks/useNow';
 import type { ScreenProps } from '@/app/screens/routes';
@@ -36,7 +37,13 @@ export function EditSessionScreen({ route }: ScreenProps<'EditSession'>): ReactE
         now={now}
         onKindChange={(kind) => changeDraft(setKind(draft, kind))}
       />
-      <SessionTimeFields draft={draft} errors={form.errors} now={now} onChange={changeDraft} />
+      <SessionTimeFields
+        draft={draft}
+        suggestedWindow={session ? getStoredWindow(session) : null}
+        errors={form.errors}
+        now={now}
+        onChange={changeDraft}
+      />
       <RatingFields
         fields={draft.fields}
         onChange={(patch) => changeDraft(setFields(draft, patch))}

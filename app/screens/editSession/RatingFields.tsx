@@ -19,7 +19,7 @@ interface RatingFieldsProps {
 export function RatingFields({ fields, onChange }: RatingFieldsProps): ReactElement {
   return (
     <View className="flex-row items-end gap-2.5">
-      <View className="flex-[6]">
+      <View className="flex-1">
         <PickerField
           label="Falling asleep"
           options={EASE_OPTIONS}
@@ -28,7 +28,7 @@ export function RatingFields({ fields, onChange }: RatingFieldsProps): ReactElem
         />
       </View>
       {fields.end !== null && (
-        <View className="flex-[5]">
+        <View className="flex-1">
           <PickerField
             label="Woke up"
             options={MOOD_OPTIONS}

@@ -10,13 +10,16 @@ import {
   setEnd,
   setStart,
 } from '@/app/domain/drafts/sessionDraft';
+import type { Interval } from '@/app/domain/intervals';
 import type { Instant } from '@/app/domain/time';
 import type { SessionErrors } from '@/app/domain/validation/validateSession';
 import { useClockFormat } from '@/app/hooks/useFormats';
+import { formatTimeRange } from '@/app/text/formatTime';
 import { describeSessionErrors } from '@/app/text/validationMessages';
 
 interface SessionTimeFieldsProps {
   draft: SessionDraft;
+  suggestedWindow: Interval | null;
   errors: SessionErrors | null;
   now: Instant;
   onChange(draft: SessionDraft): void;
@@ -24,12 +27,14 @@ interface SessionTimeFieldsProps {
 
 export function SessionTimeFields({
   draft,
+  suggestedWindow,
   errors,
   now,
   onChange,
 }: SessionTimeFieldsProps): ReactElement {
   const { start, end } = getShownTimes(draft);
-  const messages = describeSessionErrors(errors, useClockFormat());
+  const clockFormat = useClockFormat();
+  const messages = describeSessionErrors(errors, clockFormat);
   const isStartInOverlap = (errors?.overlap?.start ?? Infinity) <= draft.fields.start;
   const overlapField = isStartInOverlap || end === null ? 'start' : 'end';
   const fieldErrors = messages.overlap ? { [overlapField]: messages.overlap } : messages;
@@ -38,6 +43,11 @@ export function SessionTimeFields({
     <>
       <DateTimeField
         label="Start"
+        hint={
+          suggestedWindow
+            ? `The suggested window was ${formatTimeRange(suggestedWindow, clockFormat)}.`
+            : undefined
+        }
         value={start}
         now={now}
         error={fieldErrors.start}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from '@/app/components/DateTimeField';
 import { FormActions } from '@/app/components/FormActions';
 import { PickerField } from '@/app/components/picker/PickerField';
+import { RecordSummary } from '@/app/components/RecordSummary';
 import { StackScreen } from '@/app/components/StackScreen';
 import { TravelNotice } from '@/app/components/TravelNotice';
 import { UnsavedChangesGuard } from '@/app/components/UnsavedChangesGuard';
@@ -15,7 +16,7 @@ import { describeFeedErrors } from '@/app/text/validationMessages';
 
 import { AmountUnitControl } from './AmountUnitControl';
 import { getShownTime, setTime } from './feedDraft';
-import { LastFeedCard } from './LastFeedCard';
+import { LastFeedHint } from './LastFeedHint';
 import { QuantityFields } from './QuantityFields';
 import { useFeedForm } from './useFeedForm';
 
@@ -40,21 +41,18 @@ export function FeedForm({ log, params, now }: FeedFormProps): ReactElement {
         <FormActions onSave={form.saveDraft} onDelete={feed && (() => form.deleteFeed(feed))} />
       }
     >
-      {previousFeeds && (
-        <LastFeedCard babyName={log.baby.name} previousFeeds={previousFeeds} now={now} />
-      )}
+      <RecordSummary
+        kind="feed"
+        label={`Feed for ${log.baby.name}`}
+        figure={FEED_TYPE_LABELS[draft.type]}
+      >
+        {previousFeeds && <LastFeedHint previousFeeds={previousFeeds} now={now} />}
+      </RecordSummary>
       <PickerField
         label="Type"
         options={TYPE_OPTIONS}
         value={draft.type}
         onChange={(type) => changeDraft({ type })}
-      />
-      <QuantityFields
-        draft={draft}
-        lastFeed={previousFeeds?.lastFeed}
-        amountError={messages.amountMl}
-        durationError={messages.durationMin}
-        onChange={changeDraft}
       />
       <DateTimeField
         label="When"
@@ -63,6 +61,13 @@ export function FeedForm({ log, params, now }: FeedFormProps): ReactElement {
         now={now}
         error={messages.time}
         onChange={(picked) => changeDraft(setTime(draft, picked, now))}
+      />
+      <QuantityFields
+        draft={draft}
+        lastFeed={previousFeeds?.lastFeed}
+        amountError={messages.amountMl}
+        durationError={messages.durationMin}
+        onChange={changeDraft}
       />
       {draft.travelOffsetMin !== null && <TravelNotice />}
       <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.isSaved} />

@@ -31,7 +31,7 @@ export function QuantityFields({
   return (
     <View className="items-start gap-2.5">
       <View className="w-full flex-row gap-2.5">
-        <View className="flex-[6]">
+        <View className="flex-1">
           <TextField
             label={`Amount (${unit})`}
             placeholder="Optional"
@@ -42,7 +42,7 @@ export function QuantityFields({
             onChangeText={(text) => onChange({ amount: { text } })}
           />
         </View>
-        <View className="flex-[5]">
+        <View className="flex-1">
           <TextField
             label="Minutes"
             placeholder="Optional"

@@ -9,7 +9,7 @@ import { getChangedFields } from '@/app/domain/drafts/getChangedFields';
 import { getDefaultTime } from '@/app/domain/drafts/getDefaultTime';
 import type { BabyLog, Feed } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
-import type { FeedErrors } from '@/app/domain/validation/validateFeed';
+import { type FeedErrors, validateFeed } from '@/app/domain/validation/validateFeed';
 import { useActions } from '@/app/hooks/useAppState';
 import { useAmountUnit } from '@/app/hooks/useFormats';
 import { useFormSubmission } from '@/app/hooks/useFormSubmission';
@@ -40,7 +40,7 @@ export function useFeedForm(
   const actions = useActions();
   const unit = useAmountUnit();
   const showUndoToast = useUndoToast();
-  const { errors, isSaved, clearErrors, submitForm } = useFormSubmission<FeedErrors>();
+  const { errors, isSaved, submitForm } = useFormSubmission<FeedErrors>();
   const defaultTime = getDefaultTime(date, now);
   const [feed] = useState(() =>
     feedId ? log.feeds.findLast(({ id }) => id === feedId) : undefined,
@@ -59,13 +59,11 @@ export function useFeedForm(
     feed,
     previousFeeds,
     draft,
-    errors,
+    // After a refused save, each error stays until its own field is corrected.
+    errors: errors && validateFeed(fields, { now, previous: feed }),
     hasChanges: Object.keys(changes).length > 0,
     isSaved,
-    changeDraft(patch) {
-      setDraft((current) => ({ ...current, ...patch }));
-      clearErrors();
-    },
+    changeDraft: (patch) => setDraft((current) => ({ ...current, ...patch })),
     saveDraft: () =>
       submitForm(async () => {
         if (feed) return actions.updateFeed(feed, changes);

@@ -61,7 +61,7 @@ export function TimelineScreen(): ReactElement {
               icon="today-outline"
               label="This week"
               onPress={() => setWeekIndex(0)}
-              className="border border-divider bg-sheet"
+              className="border border-accentText bg-sheet"
             />
           )}
           <AddRecordButton date={toCalendarDate(week.lastDay)} />

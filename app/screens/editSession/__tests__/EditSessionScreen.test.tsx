@@ -46,6 +46,15 @@ test('saves ratings without touching the times', async () => {
   ]);
 });
 
+test('edits a session from five hours east on its own clock', async () => {
+  const app = await openSession({ ...NAP, utcOffsetMin: 300 });
+  await pickValue('End time, 15:00', '15:20');
+  await pressButton('Save');
+  expect(app.getLog().sessions).toMatchObject([
+    { start: parseTime('09:00:17'), end: parseTime('10:20'), utcOffsetMin: 300 },
+  ]);
+});
+
 test('clears a rating', async () => {
   const app = await openSession({ ...NAP, ease: 'hard' });
   await pickOption('Falling asleep', 'Not noted');

@@ -65,9 +65,9 @@ test('shows an error for each invalid field', async () => {
   await pickValue(/^Feed time/, '12:30');
   await pressButton('Save');
   expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+    'Choose a time that has already passed.',
     'Enter an amount above 0, up to 1000 ml.',
     'Enter whole minutes, from 1 to 240.',
-    'Choose a time that has already passed.',
   ]);
 });
 

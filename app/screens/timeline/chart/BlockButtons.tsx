@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { getSpan, getTouchTarget } from '@/app/domain/timeline/spans';
 import type { TimelineDay } from '@/app/domain/timeline/timelineDay';
@@ -18,11 +18,7 @@ export function BlockButtons({ day }: { day: TimelineDay }): ReactElement {
   const spans = day.blocks.map((block) => ({ ...getSpan(block, day.period), ...block }));
 
   return (
-    <View
-      className="absolute inset-x-0 bottom-0"
-      style={{ height: BAR_HEIGHT }}
-      pointerEvents="box-none"
-    >
+    <>
       {spans.map((span) => {
         const session = shiftSession(span.session);
         const { left, right } = getTouchTarget(span, spans);
@@ -32,11 +28,15 @@ export function BlockButtons({ day }: { day: TimelineDay }): ReactElement {
             role="button"
             aria-label={`${SLEEP_KIND_LABELS[session.kind]}, ${formatSessionTimes(session, clockFormat)}`}
             onPress={() => navigation.navigate('EditSession', { sessionId: session.id })}
-            className="absolute inset-y-0 rounded-lg active:bg-divider"
-            style={{ left: `${left * 100}%`, width: `${(right - left) * 100}%` }}
+            className="absolute bottom-0 rounded-lg active:bg-divider"
+            style={{
+              height: BAR_HEIGHT,
+              left: `${left * 100}%`,
+              width: `${(right - left) * 100}%`,
+            }}
           />
         );
       })}
-    </View>
+    </>
   );
 }

@@ -17,7 +17,7 @@ export function DaySummary(props: Omit<BarProps, 'width'>): ReactElement {
   const figures = {
     Sleep: formatDuration(day.sleepMin),
     Naps: day.napCount,
-    Feeds: day.feeds.length,
+    ...(day.feeds.length > 0 && { Feeds: day.feeds.length }),
   };
   return (
     <Card className="gap-2 px-4 pb-3 pt-4">

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RecordIcon } from '@/app/components/RecordIcon';
+import { RecordIcon, type RecordKind } from '@/app/components/RecordIcon';
 import { Icon } from '@/app/components/ui/Icon';
 import { Pressable } from '@/app/components/ui/Pressable';
 import { Text } from '@/app/components/ui/Text';
-import type { SleepKind } from '@/app/domain/records';
 
 import type { EntryText } from './describeDayEntry';
 
 interface RecordRowProps extends EntryText {
-  kind: SleepKind | 'feed';
+  kind: RecordKind;
   onPress(): void;
 }
 

@@ -1,8 +1,7 @@
 import type { AmountUnit } from '@/app/domain/amounts';
-import { getDurationMin } from '@/app/domain/intervals';
-import { getSessionInterval } from '@/app/domain/logQueries';
 import type { Feed, SleepSession } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
+import { formatElapsed } from '@/app/text/describeGuidance';
 import { formatAmount, formatDuration } from '@/app/text/formatQuantity';
 import { type ClockFormat, formatTime } from '@/app/text/formatTime';
 import { EASE_LABELS, FEED_TYPE_LABELS, MOOD_LABELS, SLEEP_KIND_LABELS } from '@/app/text/labels';
@@ -25,8 +24,8 @@ export function describeSessionEntry(
   now: Instant,
   clockFormat: ClockFormat,
 ): EntryText {
-  const { kind, end, ease, mood } = session;
-  const duration = formatDuration(getDurationMin(getSessionInterval(session, now)));
+  const { kind, start, end, ease, mood } = session;
+  const duration = formatElapsed(start, end ?? now);
   return {
     title: SLEEP_KIND_LABELS[kind],
     detail: joinParts([

@@ -25,7 +25,7 @@ export function WeekRangeButton({ week, now, onPickDay }: WeekRangeButtonProps):
       <Pressable
         aria-label={`${year === null ? range : `${range} ${year}`}. Go to a date`}
         onPress={() => setPickerOpen(true)}
-        className="-mx-3 min-h-12 min-w-[120px] items-center justify-center"
+        className="-mx-3.5 min-h-12 min-w-[114px] items-center justify-center"
       >
         <Text variant="strong">{range}</Text>
         {year !== null && (
