@@ -38,10 +38,11 @@ function isValidFeed(feed: Feed): boolean {
   return !validateFeed(feed, { now: feed.updatedAt, previous: feed });
 }
 
-function hasValidVersions(records: readonly VersionedRecord[]): boolean {
+/** An id is unique for one baby only: records keep theirs when a baby gets a new id. */
+function hasValidVersions(records: readonly (VersionedRecord & { babyId?: string })[]): boolean {
   return (
     records.every(({ id, updatedAt }) => isUuid(id) && isSupportedInstant(updatedAt)) &&
-    new Set(records.map(({ id }) => id)).size === records.length
+    new Set(records.map(({ babyId, id }) => `${babyId}/${id}`)).size === records.length
   );
 }
 

@@ -2,7 +2,7 @@ import type { Instant } from './time';
 
 export const SHARE_ROLES = ['owner', 'partner'] as const;
 
-export type ShareRole = (typeof SHARE_ROLES)[number];
+type ShareRole = (typeof SHARE_ROLES)[number];
 
 /** The signed-in user. The token is kept apart, in the secure store. */
 export interface Account {

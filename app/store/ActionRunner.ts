@@ -8,7 +8,7 @@ import { Database } from '@/app/storage/Database';
 
 import type { ActionContext } from './ActionContext';
 import { deriveLog, deriveState } from './deriveState';
-import type { AppState } from './state';
+import type { AppState, LoadStatus } from './state';
 
 /** Suggestions read the 14 days before the last wake, and the sessions that reach into them. */
 const RECENT_HISTORY_MS = 16 * DAY_MS;
@@ -41,7 +41,7 @@ export class ActionRunner {
   }
 
   async runActionAfterFullLoad(action: (context: ActionContext) => unknown): Promise<unknown> {
-    if (!this.isFullyLoaded()) await this.waitForFullLoad();
+    if (this.getLoadStatus() !== 'fullyLoaded') await this.waitForFullLoad();
     return this.runAction(action);
   }
 
@@ -50,20 +50,20 @@ export class ActionRunner {
    * failure sets `loadStatus` to `failed`, and another call retries.
    */
   async load(): Promise<void> {
-    const markFailed = (): void => this.store.setState({ loadStatus: 'failed' });
+    if (this.getLoadStatus() === 'failed') this.store.setState({ loadStatus: 'loading' });
     try {
       await this.loadRecentHistory();
-      this.waitForFullLoad().catch(markFailed);
+      this.waitForFullLoad().catch(() => this.markLoadFailed());
     } catch {
-      markFailed();
+      this.markLoadFailed();
     }
   }
 
   /** Starts loading if nothing else has. Rejects when a read fails. */
   async waitForFullLoad(): Promise<void> {
     await this.loadRecentHistory();
-    // Each month is its own task, so that a tap waits for one read at most.
-    while (!this.isFullyLoaded()) {
+    // Each month is its own task, so that a tap need not wait for the whole history.
+    while (this.getLoadStatus() !== 'fullyLoaded') {
       await this.enqueueTask(async () => {
         const database = await this.openDatabase();
         if (!(await database.loadNextPartition())) this.publishState(database, 'fullyLoaded');
@@ -81,13 +81,19 @@ export class ActionRunner {
     });
   }
 
-  private isFullyLoaded(): boolean {
-    return this.store.getState().loadStatus === 'fullyLoaded';
+  private getLoadStatus(): LoadStatus {
+    return this.store.getState().loadStatus;
+  }
+
+  /** Another caller may have repeated the failed read and finished the load. */
+  private markLoadFailed(): void {
+    if (this.getLoadStatus() !== 'fullyLoaded') this.store.setState({ loadStatus: 'failed' });
   }
 
   private loadRecentHistory(): Promise<void> {
     return this.enqueueTask(async () => {
-      if (!this.isFullyLoaded()) this.publishState(await this.openDatabase(), 'recentLoaded');
+      const database = await this.openDatabase();
+      if (this.getLoadStatus() === 'loading') this.publishState(database, 'recentLoaded');
     });
   }
 
@@ -103,7 +109,7 @@ export class ActionRunner {
     return this.database;
   }
 
-  private publishState(database: Database, loadStatus = this.store.getState().loadStatus): void {
+  private publishState(database: Database, loadStatus = this.getLoadStatus()): void {
     this.store.setState((previous) => deriveState(database, loadStatus, previous), true);
   }
 

@@ -1,4 +1,3 @@
-
 import { BACKUP_MIME_TYPE, serializeBackup } from '@/app/backup/backupFile';
 import { DEFAULT_SETTINGS } from '@/app/domain/settings';
 import type { Page } from '@playwright/test';
@@ -32,7 +31,7 @@ async function chooseBackup(page: Page, text = BACKUP_TEXT): Promise<void> {
 
 defineScreenshot('backup', { scenario: 'upcoming' }, openBackup);
 defineScreenshot('backup-large-text', { scenario: 'long-name', hasLargeText: true }, openBackup);
-defineScreenshot('backup-onboarding', {}, (page) => pressButton(page, /backup/i));
+defineScreenshot('backup-onboarding', {}, (page) => pressButton(page, 'Restore a backup'));
 defineScreenshot('backup-confirm', { scenario: 'upcoming', clock: '12h' }, chooseBackup);
 
 defineScreenshot('backup-restored', { scenario: 'upcoming' }, async (page) => {

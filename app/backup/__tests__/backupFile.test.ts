@@ -80,6 +80,13 @@ test('accepts a child who is over 36 months old', () => {
   expect(parseBackup(replaceValue('babies.0.birthDate', '2020-01-01')).ok).toBe(true);
 });
 
+test('accepts two babies whose records share ids', () => {
+  const babyId = '00000000-0000-4000-8000-000000000002';
+  const babies = [backupV1.babies[0], { ...backupV1.babies[0], id: babyId }];
+  const feeds = [backupV1.feeds[0], { ...backupV1.feeds[0], babyId }];
+  expect(parseBackup(JSON.stringify({ ...backupV1, babies, feeds })).ok).toBe(true);
+});
+
 test('refuses a file of over 50 MB without reading it', async () => {
   const readText = jest.fn();
   const result = await readBackupFile({ name: 'video.json', sizeBytes: 50_000_001, readText });

@@ -21,7 +21,7 @@ export interface BabyProfileErrors {
   gestationalWeeks?: 'outOfRange';
 }
 
-export function getEarliestBirthDate(now: Instant): Instant {
+function getEarliestBirthDate(now: Instant): Instant {
   return getDayStart(subMonths(now, MAX_ENTERED_AGE_MONTHS).getTime());
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/app/components/Avatar';
-import { Text } from '@/app/components/ui/Text';
+import { InfoRow } from '@/app/components/ListRow';
 
 interface BabyContentsRowProps {
   name: string;
@@ -11,15 +11,10 @@ interface BabyContentsRowProps {
 
 export function BabyContentsRow({ name, contents }: BabyContentsRowProps): ReactElement {
   return (
-    <View accessible className="min-h-14 flex-row items-center gap-3 py-2.5">
+    <View accessible className="flex-row items-center gap-3">
       <Avatar name={name} size={32} />
       <View className="flex-1">
-        <Text variant="heading" className="text-[16px] leading-[22px]">
-          {name}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {contents}
-        </Text>
+        <InfoRow label={name} description={contents} />
       </View>
     </View>
   );

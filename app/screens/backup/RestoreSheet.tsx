@@ -56,7 +56,7 @@ export function RestoreSheet({
   return (
     <ConfirmationSheet
       title="Restore this backup?"
-      message={isMerge ? `${savedText} Anything newer on this phone stays as it is.` : savedText}
+      message={isMerge ? `${savedText} Anything newer on this phone is kept.` : savedText}
       confirmLabel={restore.isError ? 'Try again' : 'Restore'}
       isBusy={restore.isPending}
       error={restore.isError ? FAILURE_MESSAGE : undefined}

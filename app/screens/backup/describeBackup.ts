@@ -13,8 +13,7 @@ interface Outcome {
 export const FILE_ERROR_TEXTS: Record<FileError, Outcome> = {
   notBackup: {
     title: 'That isn’t a backup',
-    message:
-      'A Napling backup is a file that ends in .json. For a CSV file, there’s Import history in Settings.',
+    message: 'Backups are .json files. For a CSV file, there’s Import history in Settings.',
   },
   damaged: {
     title: 'This backup is damaged',

@@ -7,13 +7,14 @@ import { renderApp } from '@/test/renderApp';
 import { openTab, pressButton } from '@/test/userActions';
 
 const nap = buildSleepSession('2027-01-08 09:00', '2027-01-08 10:00');
-const BACKUP_TEXT = serializeBackup({
+const BACKUP = {
   createdAt: parseTime('2027-01-08 20:15'),
   settings: DEFAULT_SETTINGS,
   babies: [buildBaby()],
   sessions: [nap, buildSleepSession('2027-01-08 12:00', '2027-01-08 12:01', { deleted: true })],
   feeds: [buildFeed('2027-01-08 10:05'), buildFeed('2027-01-08 13:05')],
-});
+};
+const BACKUP_TEXT = serializeBackup(BACKUP);
 
 async function openBackupScreen(options) {
   const app = await renderApp(options);
@@ -85,10 +86,22 @@ test('says so when the system cannot read the file', async () => {
 
 test('a restore during onboarding leads to Home', async () => {
   const app = await renderApp({ babies: [] });
-  await pressButton(/backup/i);
+  await pressButton('Restore a backup');
   app.services.filePicker.setNextText('backup.json', BACKUP_TEXT);
   await pressButton('Choose a backup file');
   await pressButton('Restore');
   expect(await screen.findByRole('button', { name: 'Start nap' })).toBeOnTheScreen();
   expect(app.getLog().sessions).toEqual([nap]);
+});
+
+test('Home says so when only the first of two babies could be restored', async () => {
+  const twin = buildBaby({ id: '00000000-0000-4000-8000-000000000002' });
+  const { services } = await renderApp({ babies: [] });
+  await pressButton('Restore a backup');
+  const backup = { ...BACKUP, babies: [buildBaby(), twin], sessions: [], feeds: [] };
+  services.filePicker.setNextText('backup.json', serializeBackup(backup));
+  await pressButton('Choose a backup file');
+  services.keyValueStore.failWrites({ afterCount: 2 });
+  await pressButton('Restore');
+  expect(await screen.findByText(/Restoring again, in Settings, adds the rest/)).toBeOnTheScreen();
 });
