@@ -1,8 +1,10 @@
 //! Start-up and shutdown.
 
 use std::net::TcpListener;
+use std::sync::Arc;
+use std::thread::available_parallelism;
 
-use actix_web::{HttpServer, web};
+use actix_web::HttpServer;
 use anyhow::Context;
 use tokio::task::JoinSet;
 use tokio_util::sync::CancellationToken;
@@ -16,10 +18,14 @@ use crate::state::AppState;
 use crate::{cleanup, database, http};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+/// One connection for the change publisher and one for the cleanup job.
+const BACKGROUND_POOL_SIZE: u32 = 2;
+/// With fewer, one slow query could hold up a worker's other requests.
+const MIN_CONNECTIONS_PER_WORKER: u32 = 4;
 
 /// A server whose database is migrated and whose port is bound, ready to run.
 pub struct Application {
-    state: web::Data<AppState>,
+    state: AppState,
     publisher: ChangePublisher,
     listener: TcpListener,
 }
@@ -37,19 +43,19 @@ impl Application {
         let listener = TcpListener::bind(config.bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
 
-        let pool = database::create_pool(&config);
+        let pool = database::create_pool(&config.database, BACKGROUND_POOL_SIZE);
         let (publisher, change_queue) = ChangePublisher::new(pool.clone());
-        let state = web::Data::new(AppState {
+        let state = AppState {
             pool,
             token_keys: TokenKeys::new(&config.jwt_secret).context("JWT_SECRET is invalid")?,
             hasher: KeyedHasher::new(&config.jwt_secret),
             mailer,
             report_files,
-            hub: Hub::default(),
+            hub: Arc::new(Hub::default()),
             change_queue,
             shutdown: CancellationToken::new(),
-            config,
-        });
+            config: Arc::new(config),
+        };
         Ok(Self { state, publisher, listener })
     }
 
@@ -70,7 +76,15 @@ impl Application {
 
         tracing::info!(address = %listener.local_addr()?, "listening");
         let shutdown = state.shutdown.clone();
-        HttpServer::new(move || http::build_app(state.clone()))
+        let total_pool_size = state.config.database_pool_size.get().into();
+        let worker_count = compute_worker_count(total_pool_size);
+        let build_worker_app = move || {
+            let pool =
+                database::create_pool(&state.config.database, total_pool_size / worker_count);
+            http::build_app(AppState { pool, ..state.clone() })
+        };
+        HttpServer::new(build_worker_app)
+            .workers(worker_count as usize)
             .tcp_nodelay(true)
             .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
             .shutdown_signal(async move {
@@ -84,4 +98,9 @@ impl Application {
         server_stopped.cancel();
         Ok(publisher_task.await?)
     }
+}
+
+fn compute_worker_count(total_pool_size: u32) -> u32 {
+    let core_count = available_parallelism().map_or(1, |count| count.get() as u32);
+    (total_pool_size / MIN_CONNECTIONS_PER_WORKER).clamp(1, core_count)
 }

@@ -1,6 +1,5 @@
 //! Deletes expired data. Each step is idempotent and safe to run on several instances at once.
 
-use actix_web::web;
 use sqlx::PgPool;
 
 use crate::error::ApiResult;
@@ -8,7 +7,7 @@ use crate::state::AppState;
 use crate::{reports, sync};
 
 /// Runs at start-up and then after each `CLEANUP_INTERVAL_SECONDS`.
-pub async fn run_periodically(state: web::Data<AppState>) {
+pub async fn run_periodically(state: AppState) {
     loop {
         log_failure("expired_rows", delete_expired_rows(&state.pool).await);
         log_failure("tombstones", sync::purge_tombstones(&state.pool).await);

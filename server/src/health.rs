@@ -5,7 +5,9 @@ use crate::error::ApiResult;
 use crate::state::AppState;
 
 /// Check that the database answers.
-#[utoipa::path(tag = "health", security(()), responses((status = OK, description = "The database answers.")))]
+#[utoipa::path(tag = "health", security(()), responses(
+    (status = OK, description = "The database answers."),
+))]
 #[get("/health")]
 pub async fn check_health(state: web::Data<AppState>) -> ApiResult<HttpResponse> {
     state.pool.acquire().await?.ping().await?;

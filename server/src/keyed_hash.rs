@@ -2,7 +2,8 @@ use hmac::{Hmac, KeyInit, Mac};
 use secrecy::{ExposeSecret, SecretString};
 use sha2::Sha256;
 
-/// HMAC-SHA-256 for low-entropy values, which a copy of the database must not reveal by brute force.
+/// HMAC-SHA-256 for low-entropy values, which must not be recoverable from a database dump.
+#[derive(Clone)]
 pub struct KeyedHasher(Hmac<Sha256>);
 
 impl KeyedHasher {

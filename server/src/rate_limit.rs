@@ -59,7 +59,10 @@ impl Counter {
     /// Reverts an `increment` for a request that turned out not to count.
     pub async fn decrement(&self, connection: &mut PgConnection) -> sqlx::Result<()> {
         sqlx::query!(
-            "UPDATE rate_limits SET request_count = greatest(request_count - 1, 0) WHERE key_hash = $1",
+            "
+            UPDATE rate_limits SET request_count = greatest(request_count - 1, 0)
+            WHERE key_hash = $1
+            ",
             &self.key_hash,
         )
         .execute(connection)

@@ -7,7 +7,7 @@ use crate::state::AppState;
 
 /// Delete the caller's account.
 ///
-/// Each baby that the caller owns passes to its longest-standing partner, or is erased if it has none.
+/// Each owned baby passes to its longest-standing partner, or is erased if it has none.
 #[utoipa::path(tag = "account", responses((status = NO_CONTENT, description = "Deleted.")))]
 #[delete("/account")]
 pub async fn delete_account(

@@ -19,6 +19,7 @@ const SUBJECT: &str = "Your Napling sign-in code";
 const TEXT_TEMPLATE: &str = include_str!("../../templates/sign_in_code.txt");
 const HTML_TEMPLATE: &str = include_str!("../../templates/sign_in_code.html");
 
+#[derive(Clone)]
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,

@@ -11,8 +11,8 @@ const ALGORITHM: Algorithm = Algorithm::HS256;
 
 /// The content of a correctly signed, unexpired token, which may still have been revoked.
 ///
-/// A handler that extracts `Claims` passes them to `members::authorize`, which checks revocation and
-/// membership in one query. Every other handler extracts `AuthenticatedUser`.
+/// A handler that extracts `Claims` passes them to `members::authorize`, which checks revocation
+/// and membership in one query. Every other handler extracts `AuthenticatedUser`.
 #[derive(Clone, Copy, Serialize, Deserialize)]
 pub struct Claims {
     #[serde(rename = "sub")]
@@ -23,6 +23,7 @@ pub struct Claims {
     pub expires_at: DateTime<Utc>,
 }
 
+#[derive(Clone)]
 pub struct TokenKeys {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,

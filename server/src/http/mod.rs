@@ -42,7 +42,7 @@ fn register_routes(routes: &mut ServiceConfig) {
 }
 
 pub fn build_app(
-    state: web::Data<AppState>,
+    state: AppState,
 ) -> App<
     impl ServiceFactory<
         ServiceRequest,
@@ -63,7 +63,7 @@ pub fn build_app(
         .wrap(from_fn(middleware::log_request))
         .app_data(body::build_json_config())
         .app_data(build_path_config())
-        .app_data(state)
+        .app_data(web::Data::new(state))
 }
 
 fn build_path_config() -> web::PathConfig {

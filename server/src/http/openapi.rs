@@ -26,7 +26,7 @@ pub fn build_openapi() -> openapi::OpenApi {
         .components
         .get_or_insert_default()
         .add_security_scheme("bearer", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
-    // utoipa would otherwise emit an empty licence name.
+    // utoipa would otherwise emit an empty license name.
     document.info.license = None;
     add_default_error_response(&mut document);
     document

@@ -16,7 +16,7 @@ impl JoinCode {
         Self(indices.take(CODE_LENGTH).map(|index| char::from(ALPHABET[index])).collect())
     }
 
-    /// Never fails: a malformed code matches no invite and counts as a failed attempt like any other.
+    /// Never fails: a malformed code matches no invite and counts as a failed attempt.
     pub fn normalize(input: &str) -> Self {
         let characters = input.chars().filter(char::is_ascii_alphanumeric);
         Self(characters.map(|character| character.to_ascii_uppercase()).collect())

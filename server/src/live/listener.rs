@@ -3,7 +3,6 @@
 use std::convert::Infallible;
 use std::time::Duration;
 
-use actix_web::web;
 use anyhow::Context;
 use sqlx::postgres::{PgListener, PgPoolOptions};
 use sqlx::{Acquire, Connection};
@@ -18,7 +17,7 @@ const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 const PING_AFTER_IDLE: Duration = Duration::from_secs(30);
 const PING_TIMEOUT: Duration = Duration::from_secs(10);
 
-pub async fn run_listener(state: web::Data<AppState>) {
+pub async fn run_listener(state: AppState) {
     loop {
         let Err(error) = listen_until_disconnected(&state).await;
         tracing::warn!(%error, "notification listener disconnected");

@@ -16,6 +16,7 @@ const MAX_BATCH_SIZE: usize = 1000;
 const RETRY_DELAY: Duration = Duration::from_millis(500);
 
 /// Needs no bound: an entry follows a commit, and while commits succeed so does the publisher.
+#[derive(Clone)]
 pub struct ChangeQueue(mpsc::UnboundedSender<BabyId>);
 
 impl ChangeQueue {

@@ -6,8 +6,8 @@ use crate::state::AppState;
 
 /// Open a WebSocket that announces changes.
 ///
-/// The client sends one `LiveAuthentication`. The server answers with a `LiveChange` for each of the
-/// user's babies, and sends another whenever a baby's records change.
+/// The client sends one `LiveAuthentication`. The server answers with a `LiveChange` for each of
+/// the user's babies, and sends another whenever a baby's records change.
 #[utoipa::path(tag = "live", security(()), responses(
     (status = SWITCHING_PROTOCOLS, description = "The socket is open."),
 ))]

@@ -54,8 +54,12 @@ impl Socket<'_> {
         heartbeat.set_missed_tick_behavior(MissedTickBehavior::Delay);
         loop {
             tokio::select! {
-                signal = subscription.receive_signal() => self.handle_signal(&claims, signal).await?,
-                message = receive_message(&mut self.messages) => self.handle_message(message?).await?,
+                signal = subscription.receive_signal() => {
+                    self.handle_signal(&claims, signal).await?;
+                }
+                message = receive_message(&mut self.messages) => {
+                    self.handle_message(message?).await?;
+                }
                 _ = heartbeat.tick() => self.send_heartbeat(&claims).await?,
             }
         }

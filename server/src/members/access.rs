@@ -25,7 +25,8 @@ impl Access {
     }
 }
 
-/// Fails with `Unauthorized` for a revoked token, and with `NotMember` whether or not `baby_id` exists.
+/// Fails with `Unauthorized` for a revoked token, and with `NotMember` for any other caller without
+/// a share, whether or not `baby_id` exists.
 pub async fn authorize(
     connection: &mut PgConnection,
     claims: &Claims,

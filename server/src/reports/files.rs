@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::ids::ReportId;
 
 /// The report directory. Each file is named by its report's id, never by client input.
+#[derive(Clone)]
 pub struct ReportFiles {
     directory: PathBuf,
 }

@@ -17,7 +17,7 @@ const MAX_REPORT_BYTES: usize = 5 * 1024 * 1024;
 /// Upload a report and get a link that works for 7 days.
 #[utoipa::path(
     tag = "reports",
-    request_body(description = "The file, at most 5 MiB.", content(("application/pdf"), ("text/csv"))),
+    request_body(description = "At most 5 MiB.", content(("application/pdf"), ("text/csv"))),
     params(("id" = BabyId, Path)),
     responses(
         (status = CREATED, description = "Stored.", body = Report),

@@ -95,9 +95,9 @@ mod tests {
 
     #[test]
     fn parses_the_format_that_clients_have_stored() {
-        let cursor = Cursor::parse("00000000000000000000000000000007.50.3").unwrap();
+        let cursor = Cursor::parse("00000000000000000000000000000007.3.50").unwrap();
 
-        assert_eq!(cursor, build_cursor(50, 3));
+        assert_eq!(cursor, build_cursor(3, 50));
     }
 
     #[test]
@@ -107,12 +107,12 @@ mod tests {
 
     #[test]
     fn is_valid_at_the_last_purged_tombstone() {
-        assert!(build_cursor(40, 0).validate(&STATE).is_ok());
+        assert!(build_cursor(40, 40).validate(&STATE).is_ok());
     }
 
     #[test]
     fn is_expired_just_before_the_last_purged_tombstone() {
-        assert!(matches!(build_cursor(39, 0).validate(&STATE), Err(ApiError::CursorExpired)));
+        assert!(matches!(build_cursor(39, 39).validate(&STATE), Err(ApiError::CursorExpired)));
     }
 
     #[test]
@@ -122,6 +122,6 @@ mod tests {
 
     #[test]
     fn conflicts_when_ahead_of_the_counter() {
-        assert!(matches!(build_cursor(101, 0).validate(&STATE), Err(ApiError::CursorConflict)));
+        assert!(matches!(build_cursor(101, 101).validate(&STATE), Err(ApiError::CursorConflict)));
     }
 }

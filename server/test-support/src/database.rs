@@ -7,7 +7,7 @@ use crate::wait_until;
 const LOCAL_POSTGRES_URL: &str = "postgres://127.0.0.1:5432?sslmode=disable";
 const MAINTENANCE_DATABASE_NAME: &str = "postgres";
 
-/// An empty database on the server of `DATABASE_URL`, or on the local server. Dropped with the value.
+/// An empty database on the server of `DATABASE_URL`, or on the local server.
 pub struct TestDatabase {
     name: String,
 }
@@ -23,7 +23,7 @@ impl TestDatabase {
         get_database_url(&self.name)
     }
 
-    /// Runs `sql` in a transaction that stays open, and holds its locks, on the returned connection.
+    /// Runs `sql` in a transaction that stays open on the returned connection.
     pub async fn begin_transaction(&self, sql: &str) -> PgConnection {
         let mut connection = connect_to(&self.name).await;
         sqlx::raw_sql(AssertSqlSafe(format!("BEGIN; {sql}")))

@@ -1,5 +1,5 @@
-//! Faults during concurrent syncs. Each is injected after a number of acknowledged pushes, not after
-//! a delay, so the tests do the same work on a fast and on a loaded machine.
+//! Faults during concurrent syncs. Each is injected after a number of acknowledged pushes, not
+//! after a delay, so the tests do the same work on a fast and on a loaded machine.
 
 use std::cell::Cell;
 

@@ -3,9 +3,12 @@
 use std::time::Duration;
 
 use sqlx::Connection;
-use test_support::{LiveEvent, build_sessions};
+use test_support::{LiveEvent, wait_until};
 
-use crate::fixtures::{count_items, start_app, start_app_with_baby};
+use crate::fixtures::{EMAIL, start_app, start_app_with_baby, start_app_with_settings};
+
+/// During shutdown, an Actix worker checks once a second whether it is idle.
+const IDLE_WORKER_STOP_DELAY: Duration = Duration::from_secs(3);
 
 #[tokio::test]
 async fn missing_variable_stops_the_start() {
@@ -58,23 +61,25 @@ async fn sigterm_closes_sockets_and_exits_with_0() {
 }
 
 #[tokio::test]
-async fn sigterm_lets_a_request_in_flight_finish() {
-    let (app, owner, baby_id) = start_app_with_baby().await;
-    let mut socket = owner.open_subscribed_socket().await;
-    let lock_holder = app.database.begin_transaction("SELECT FROM babies FOR UPDATE").await;
-    let stop_during_push = async {
+async fn sigterm_lets_a_request_in_flight_finish_after_other_workers_have_stopped() {
+    let app = start_app_with_settings(&[("DATABASE_POOL_SIZE", "8")]).await;
+    // Makes the first worker open a database connection, which stops working with that worker.
+    app.database.terminate_connections().await;
+    wait_until("the listener reconnects", async || {
+        app.server.find_log_entries("notification listener connected").len() == 2
+    })
+    .await;
+    let owner = app.sign_in(EMAIL).await;
+    let user_on_second_worker = owner.with_server(&app.server);
+    let lock_holder = app.database.begin_transaction("LOCK auth_sessions").await;
+    let stop_during_request = async {
         app.database.wait_for_blocked_query().await;
         app.server.send_sigterm().await;
-        socket.receive_event().await;
-        // Lets the idle workers stop, including the one that opened the database connection.
-        tokio::time::sleep(Duration::from_secs(3)).await;
+        tokio::time::sleep(IDLE_WORKER_STOP_DELAY).await;
         lock_holder.close().await.unwrap();
     };
 
-    let user_on_new_connection = owner.with_server(&app.server);
-    let sessions = build_sessions(baby_id, 1);
-    let push = user_on_new_connection.push_sessions(baby_id, &sessions);
-    let (page, ()) = tokio::join!(push, stop_during_push);
+    let (response, ()) = tokio::join!(user_on_second_worker.get("/babies"), stop_during_request);
 
-    assert_eq!(count_items(&page["sessions"]), 1);
+    response.assert_status(200);
 }

@@ -1,3 +1,5 @@
+use std::net::TcpListener;
+
 use serde_json::json;
 use test_support::{Deployment, LiveEvent, MailCatcher, build_sessions, wait_until};
 
@@ -70,6 +72,15 @@ async fn revocation_that_the_listener_missed_closes_the_socket() {
 async fn smtp_outage_returns_503() {
     let app = start_app().await;
     app.mail.set_failing(true);
+
+    app.request_code(EMAIL).await.assert_error(503, "unavailable");
+}
+
+#[tokio::test]
+async fn unresponsive_smtp_server_returns_503() {
+    let unresponsive_server = TcpListener::bind("127.0.0.1:0").unwrap();
+    let smtp_url = format!("smtp://{}", unresponsive_server.local_addr().unwrap());
+    let app = start_app_with_settings(&[("SMTP_URL", &smtp_url)]).await;
 
     app.request_code(EMAIL).await.assert_error(503, "unavailable");
 }

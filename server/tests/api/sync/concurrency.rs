@@ -55,6 +55,18 @@ async fn latest_of_concurrent_edits_wins() {
 }
 
 #[tokio::test]
+async fn concurrent_retries_count_each_record_once() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+
+    for _ in 0..5 {
+        let sessions = build_sessions(baby_id, 20);
+        join_all((0..4).map(|_| owner.push_sessions(baby_id, &sessions))).await;
+    }
+
+    assert_eq!(app.database.query_integer("SELECT record_count FROM babies").await, 101);
+}
+
+#[tokio::test]
 async fn pull_does_not_wait_for_the_lock_of_a_writer() {
     let (app, owner, baby_id) = start_app_with_baby().await;
 

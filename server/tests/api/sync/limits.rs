@@ -64,7 +64,7 @@ async fn record_can_be_edited_at_the_limit_without_being_counted_again() {
     let page = owner.push_sessions(baby_id, &sessions).await;
 
     assert_eq!(page["sessions"], json!(sessions));
-    assert_eq!(app.database.count_rows("babies WHERE record_count = 200000").await, 1);
+    assert_eq!(app.database.query_integer("SELECT record_count FROM babies").await, 200_000);
 }
 
 #[tokio::test]

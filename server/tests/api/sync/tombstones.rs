@@ -1,4 +1,5 @@
 use serde_json::{Value, json};
+use sqlx::Executor;
 use test_support::{Deployment, build_session, build_sessions};
 use uuid::Uuid;
 
@@ -51,7 +52,7 @@ async fn purged_tombstone_no_longer_counts_against_the_record_limit() {
 
     run_cleanup_after_days(&app, 180).await;
 
-    assert_eq!(app.database.count_rows("babies WHERE record_count = 1").await, 1);
+    assert_eq!(app.database.query_integer("SELECT record_count FROM babies").await, 1);
 }
 
 #[tokio::test]
@@ -104,4 +105,22 @@ async fn first_pull_pages_past_a_purged_tombstone() {
     replica.sync(&owner).await.unwrap();
 
     assert_eq!(replica.sessions.len(), 2000);
+}
+
+#[tokio::test]
+async fn purge_during_a_sync_returns_410() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    let cursor = &owner.pull_first_page(baby_id).await["cursor"];
+    owner.push_sessions(baby_id, &[build_tombstone(baby_id)]).await;
+    let mut purge =
+        app.database.begin_transaction("UPDATE babies SET purged_revision = revision").await;
+    let commit_during_sync = async {
+        app.database.wait_for_blocked_query().await;
+        purge.execute("COMMIT").await.unwrap();
+    };
+
+    let body = json!({ "cursor": cursor, "sessions": build_sessions(baby_id, 1) });
+    let (response, ()) = tokio::join!(owner.sync(baby_id, body), commit_during_sync);
+
+    response.assert_error(410, "cursorExpired");
 }
