@@ -4,7 +4,7 @@ import { getMinutesBetween } from '@/app/domain/time';
 import { formatDuration } from './formatQuantity';
 import { type ClockFormat, formatTime } from './formatTime';
 
-export const FORECAST_NOTE = 'Estimates from recent days. They shift with each nap.';
+export const FORECAST_NOTE = 'Estimates from recent days. They may shift.';
 
 interface ForecastEntryText {
   /** `Nap` or `Bedtime`. */

@@ -66,8 +66,8 @@ export function CurrentRangeCard({ name, explanation }: CurrentRangeCardProps): 
         aria-label={`Chart: a range of ${formatMinuteRange(range)} from ${napCount}. Typical for this age is ${formatMinuteRange(baseline)}.`}
         className="gap-1.5"
       >
-        <RangeTrack axis={axis} range={range} gapsMin={gapsMin} color="accentText" height={56} />
-        <RangeTrack axis={axis} range={baseline} color="status" height={12} />
+        <RangeTrack axis={axis} range={range} gapsMin={gapsMin} variant="suggested" height={56} />
+        <RangeTrack axis={axis} range={baseline} variant="baseline" height={12} />
         <View className="flex-row">
           <Text variant="caption" tone="muted" className="flex-1">
             {axis.lowMin}

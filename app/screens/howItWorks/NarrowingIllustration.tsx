@@ -25,7 +25,7 @@ export function NarrowingIllustration(): ReactElement {
       {STAGES.map(({ label, ...stage }) => (
         <View key={label} className="flex-row items-center gap-2">
           <View className="flex-1">
-            <RangeTrack axis={AXIS} color="accentText" height={24} {...stage} />
+            <RangeTrack axis={AXIS} variant="suggested" height={24} {...stage} />
           </View>
           <Text variant="caption" tone="muted" className="min-w-[22%]">
             {label}

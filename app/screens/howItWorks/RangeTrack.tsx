@@ -3,17 +3,21 @@ import { Circle, Rect, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/app/context/ThemeContext';
 import { type DurationRange, getWidthMin } from '@/app/domain/baseline';
-import type { Palette } from '@/app/theme/palettes';
 
 const STROKE_WIDTH = 1.5;
 const DOT_RADIUS = 3.5;
 const DOT_INSET = 9;
 const MAX_CORNER_RADIUS = 12;
 
+const BAND_COLORS = {
+  suggested: { fill: 'accent', stroke: 'accentText' },
+  baseline: { fill: 'status', stroke: 'status' },
+} as const;
+
 interface RangeTrackProps {
   axis: DurationRange;
   range: DurationRange;
-  color: keyof Palette;
+  variant: keyof typeof BAND_COLORS;
   height: number;
   /** One dot each, oldest first. Older dots are fainter. */
   gapsMin?: readonly number[];
@@ -23,11 +27,11 @@ interface RangeTrackProps {
 export function RangeTrack({
   axis,
   range,
-  color,
+  variant,
   height,
   gapsMin = [],
 }: RangeTrackProps): ReactElement {
-  const { palette } = useTheme();
+  const { palette, colorScheme } = useTheme();
   const toPercent = (lengthMin: number): string => `${(lengthMin / getWidthMin(axis)) * 100}%`;
   // Multiples of an irrational number spread the dots evenly, so equal gaps do not hide each other.
   const getDotY = (index: number): number =>
@@ -42,9 +46,9 @@ export function RangeTrack({
         width={toPercent(getWidthMin(range))}
         height={height - STROKE_WIDTH}
         rx={cornerRadius - STROKE_WIDTH / 2}
-        fill={palette[color]}
-        fillOpacity={0.2}
-        stroke={palette[color]}
+        fill={palette[BAND_COLORS[variant].fill]}
+        fillOpacity={colorScheme === 'dark' ? 0.2 : 0.4}
+        stroke={palette[BAND_COLORS[variant].stroke]}
         strokeWidth={STROKE_WIDTH}
       />
       {gapsMin.map((gapMin, index) => (

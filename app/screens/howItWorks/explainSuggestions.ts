@@ -61,8 +61,8 @@ function explainClamp(
   const bounds = roundRange(getClampBounds(baseline));
   const effect =
     getWidthMin(range) === getWidthMin(bounds)
-      ? `${name}’s times vary more than that, as many babies’ do, so for now those limits set the whole range.`
-      : `${name}’s times reach beyond that, as many babies’ do, so the range has moved to fit.`;
+      ? `${name}’s times vary more than that, which is common, so for now those limits set the whole range.`
+      : `${name}’s times reach beyond that, which is common, so the range has moved to fit.`;
   return `At this age Napling keeps its range within ${formatMinuteRange(bounds)}. ${effect}`;
 }
 

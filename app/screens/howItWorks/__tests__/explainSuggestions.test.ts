@@ -26,7 +26,7 @@ it('has no clamp note for a range inside its bounds', () => {
 
 it('says when the clamp moved the range', () => {
   expect(getExplanation(buildNapsWithGaps(Array(20).fill(100), '10:00'), NEWBORN).clampText).toBe(
-    'At this age Napling keeps its range within 32–78 min. Mila’s times reach beyond that, as many babies’ do, so the range has moved to fit.',
+    'At this age Napling keeps its range within 32–78 min. Mila’s times reach beyond that, which is common, so the range has moved to fit.',
   );
 });
 
