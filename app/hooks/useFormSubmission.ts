@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Result } from '@/app/domain/result';
 
@@ -24,6 +25,8 @@ export function useFormSubmission<Errors>(): FormSubmission<Errors> {
     clearErrors: () => setErrors(null),
     submitForm(write) {
       if (isSaved) return;
+      // The keyboard could cover the errors of a refused write.
+      Keyboard.dismiss();
       void save(async () => {
         const result = await write();
         setErrors(result.ok ? null : result.error);
