@@ -58,9 +58,9 @@ const SKIP_TEXTS: Record<SkipReason, string> = {
   missingActivity: 'No type of entry',
   missingChild: 'No child’s name',
   missingDayPeriod: 'Time without am or pm',
-  invalidTime: 'Not a time of day',
+  invalidTime: 'Time not recognised',
   invalidDate: 'Not a date with a day, month and year',
-  invalidDuration: 'Not a duration',
+  invalidDuration: 'Duration not recognised',
   invalidTimeZone: 'Unknown time zone',
   zeroDuration: 'No duration',
   notAfterStart: 'Ends before it starts',
@@ -86,7 +86,7 @@ export function describeImportError(error: unknown): ProblemText {
   return { title: lineNumber === null ? title : `${title} on line ${lineNumber}`, message };
 }
 
-/** `No duration` or `Not a time of day: “lunch”`. */
+/** `No duration` or `Time not recognised: “lunch”`. */
 export function describeSkip({ reason, cellText }: Skip): string {
   return cellText === undefined ? SKIP_TEXTS[reason] : `${SKIP_TEXTS[reason]}: “${cellText}”`;
 }

@@ -24,9 +24,10 @@ const TIMESTAMP_PATTERN = new RegExp(`^(?:(.*?)[ ,t])??${TIME} ?${DAY_PERIOD} ?$
 /** What locales put between the date and the time. */
 const CONNECTOR_PATTERN = /(?: (?:at|um|à|kl\.?|klo|-))?,?$/i;
 
-/** Chinese, Japanese and Korean put the day period before the time. */
-function moveDayPeriodToEnd(text: string): string {
+/** Vietnamese puts the time first. Chinese, Japanese and Korean put the day period before it. */
+function normalizePartOrder(text: string): string {
   return text
+    .replace(/^(\d+:[\d:]+),? (\d+[-/.]\d+[-/.]\d+)$/, '$2 $1')
     .replace(/(?:上午|午前|오전) ?([\d:]+)$/, ' $1 am')
     .replace(/(?:下午|午後|오후) ?([\d:]+)$/, ' $1 pm');
 }
@@ -59,7 +60,7 @@ function parseSerialNumber(text: string): Timestamp | null {
 
 /** Null unless `text` ends with a valid time of day. */
 export function parseTimestamp(text: string): Timestamp | null {
-  const match = TIMESTAMP_PATTERN.exec(moveDayPeriodToEnd(text));
+  const match = TIMESTAMP_PATTERN.exec(normalizePartOrder(text));
   if (!match) return parseSerialNumber(text);
 
   const [, prefix = '', hourText = '', minuteText, secondText, dayPeriod, utc, sign] = match;

@@ -27,6 +27,7 @@ test.each([
   ['21-10-26 20 h 05', '21-10-26'],
   ['2026/10/21 下午8:05', '2026/10/21'],
   ['2026. 10. 21. 오후 8:05', '2026. 10. 21.'],
+  ['20:05 21/10/2026', '21/10/2026'],
   ['46316,8368', '46316'],
 ])('separates the date from the time in %s', (text, dateText) => {
   expect(parseTimestamp(text)).toMatchObject({ dateText, timeOfDayMs: toMs(20, 5) });
