@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { lightFormat } from 'date-fns/lightFormat';
 import { randomUUID } from 'node:crypto';
 
-
 import { defineScreenshot } from './defineScreenshot';
 import { generateHistory } from '../demo/generateHistory';
 import { createScenario } from '../demo/scenarios';

@@ -1,4 +1,3 @@
-
 import { getCoveredMin } from '@/app/domain/intervals';
 import { getSum } from '@/app/domain/statistics';
 import type { Instant } from '@/app/domain/time';

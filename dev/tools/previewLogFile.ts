@@ -1,4 +1,3 @@
-
 import { describeImportError, describeSkip } from '@/app/import/describeImport';
 import type { DateOrderQuestion } from '@/app/import/detectDateOrder';
 import { ImportError } from '@/app/import/ImportError';

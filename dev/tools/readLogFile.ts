@@ -1,4 +1,3 @@
-
 import type { ClosedSession } from '@/app/domain/records';
 import type { ImportAnswers } from '@/app/import/previewImport';
 import { randomUUID } from 'node:crypto';

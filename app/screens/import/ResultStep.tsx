@@ -32,7 +32,7 @@ export function ResultStep({ receipt, babyName, onUndone }: ResultStepProps): Re
   });
 
   const countText = describeRecordCounts(receipt.sessionIds.length, receipt.feedIds.length);
-  const message = `Added ${countText} to ${babyName}’s log.`;
+  const message = `Added to ${babyName}’s log:\n${countText}`;
   const footer = (
     <>
       <Button

@@ -49,7 +49,7 @@ export function describeEmptyPreview(
   babyName: string,
 ): ProblemText {
   return skippedRows.some(({ reason }) => reason === 'alreadyLogged')
-    ? { title: 'Nothing new', message: `${babyName}’s log already has entries at these times.` }
+    ? { title: 'Nothing new', message: `${babyName}’s log already covers these times.` }
     : { title: 'Nothing to import', message: 'Every row was skipped, for the reasons below.' };
 }
 

@@ -3,7 +3,6 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-
 import { parseImportAnswers } from '../importOptions';
 import { readLogFile } from '../readLogFile';
 

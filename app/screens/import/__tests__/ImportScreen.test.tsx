@@ -58,7 +58,7 @@ test('saves the sleeps and feeds of the preview', async () => {
 
   await pressButton('Import');
 
-  expect(await screen.findByText('Added 2 sleeps and 1 feed to Mila’s log.')).toBeOnTheScreen();
+  expect(await screen.findByText('Added to Mila’s log: 2 sleeps and 1 feed')).toBeOnTheScreen();
   expect(app.getLog()).toMatchObject({
     sessions: [{ kind: 'nap' }, { kind: 'night' }],
     feeds: [{ amountMl: 90 }],

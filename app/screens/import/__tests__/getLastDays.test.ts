@@ -20,11 +20,12 @@ test('splits a night at the midnight of the place where it was logged', () => {
   ]);
 });
 
-test('starts six days before the last day of a longer file', () => {
-  const days = getLastDays([
-    buildNight('2026-09-01 20:00', '2026-09-01 23:00'),
-    buildNight('2026-10-21 20:00', '2026-10-21 23:00'),
-  ]);
+test('keeps the last seven days that hold a sleep', () => {
+  const sessions = [10, 11, 12, 13, 14, 15, 16, 25].map((day) =>
+    buildNight(`2026-10-${day} 20:00`, `2026-10-${day} 23:00`),
+  );
 
-  expect(days[0]?.dayStart).toBe(parseTime('2026-10-15'));
+  const days = getLastDays(sessions).map(({ dayStart }) => new Date(dayStart).getDate());
+
+  expect(days).toEqual([11, 12, 13, 14, 15, 16, 25]);
 });
