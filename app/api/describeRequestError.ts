@@ -25,7 +25,7 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
 
 /** The user's wording for a failed request, or for a failed write of its result. */
 export function describeRequestError(error: unknown): string {
-  if (!(error instanceof ApiError)) return 'That wasn’t saved. Your phone may be low on space.';
+  if (!(error instanceof ApiError)) return 'That didn’t finish. Your phone may be low on space.';
   if (error.code === 'rateLimited') {
     const waitMs = Math.max(error.retryAfterMs, MINUTE_MS);
     const waitText = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });

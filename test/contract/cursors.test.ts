@@ -4,7 +4,9 @@ describeContract(({ getServer, createFamily }) => {
   test('refuses a cursor from before a database restore', async () => {
     const { owner, babyId, cursor } = await createFamily();
     await getServer().changeEpoch(babyId);
-    await expect(owner.syncBaby(babyId, { cursor })).rejects.toMatchObject({ code: 'cursorConflict' });
+    await expect(owner.syncBaby(babyId, { cursor })).rejects.toMatchObject({
+      code: 'cursorConflict',
+    });
   });
 
   test('refuses a cursor that missed a cleared tombstone, before applying its push', async () => {

@@ -36,12 +36,16 @@ export function PartnerScreen(): ReactElement {
       }
     >
       <SharingIntroduction />
-      {isDeviceOnly ? (
-        <ListSection>
+      {!isDeviceOnly && <SyncStatusCard baby={baby} />}
+      <ListSection>
+        <JoinRow />
+      </ListSection>
+      {isDeviceOnly && (
+        <ListSection title="With sync on">
           <InfoRow
             icon="flash"
-            label="Always in step"
-            description="You both see the same sleeps and the same next nap"
+            label="The same picture"
+            description="You both see every sleep and the next nap"
           />
           <InfoRow
             icon="airplane"
@@ -54,12 +58,7 @@ export function PartnerScreen(): ReactElement {
             description="It stores your email, and your baby’s profile, sleeps and feeds"
           />
         </ListSection>
-      ) : (
-        <SyncStatusCard baby={baby} />
       )}
-      <ListSection>
-        <JoinRow />
-      </ListSection>
     </StackScreen>
   );
 }

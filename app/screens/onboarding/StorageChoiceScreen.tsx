@@ -32,9 +32,9 @@ export function StorageChoiceScreen({
     <StackScreen title="Where to keep the log" footer={footer}>
       <View className="grow items-center justify-center">
         {mode === 'local' ? (
-          <MoonIllustration isAwake={false} width={180} />
+          <MoonIllustration isAwake={false} width={160} />
         ) : (
-          <SharingIllustration height={135} />
+          <SharingIllustration height={120} />
         )}
       </View>
       <StorageModeOptions value={mode} onChange={setMode} />

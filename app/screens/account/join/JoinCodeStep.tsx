@@ -57,7 +57,7 @@ export function JoinCodeStep({
           <LinkRow
             icon="cloud-download"
             label="Sign in to your account"
-            description="Brings back the logs that you already sync"
+            description="Brings back your synced logs"
             onPress={() => navigate('SignIn')}
           />
         </ListSection>

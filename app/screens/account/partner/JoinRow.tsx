@@ -9,7 +9,7 @@ export function JoinRow(): ReactElement {
     <LinkRow
       icon="enter"
       label="Join or sign in"
-      description="For an invite code that someone sent you"
+      description="If you have an invite code"
       onPress={() => navigate('JoinOrSignIn')}
     />
   );
