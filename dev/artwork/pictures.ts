@@ -1,7 +1,6 @@
 import { DARK_PALETTE, DIM_PALETTE, LIGHT_PALETTE } from '@/app/theme/palettes';
 import { readFileSync } from 'node:fs';
 
-
 import {
   type CloudShape,
   drawClouds,

@@ -146,6 +146,13 @@ describe('the Android project', () => {
     assert.match(readOutput(ANDROID_MANIFEST), /<receiver android:name="\.widget\.SleepWidget"/);
   });
 
+  test("does not export the widget's pictures", () => {
+    assert.match(
+      readOutput(ANDROID_MANIFEST),
+      /RNWidgetImageProvider"[^>]*android:exported="false"/,
+    );
+  });
+
   test("raises AsyncStorage's size limit", () => {
     assert.match(readOutput('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
   });

@@ -8,7 +8,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 
-
 import { findMatches } from './findMatches';
 import { REPOSITORY_ROOT } from './prebuild';
 

@@ -22,6 +22,11 @@ async function openShortcuts(page: Page, widgetSize = 'Medium'): Promise<void> {
   await page.getByRole('radio', { name: widgetSize }).click();
 }
 
+async function openTips(page: Page): Promise<void> {
+  await openShortcuts(page);
+  await page.getByText('Use your own words').scrollIntoViewIfNeeded();
+}
+
 async function turnRemindersOn(page: Page, notifier: Partial<FakeNotifier>): Promise<void> {
   await page.evaluate(
     (patch) => void Object.assign(window.napling.standIns.notifier, patch),
@@ -34,10 +39,7 @@ async function turnRemindersOn(page: Page, notifier: Partial<FakeNotifier>): Pro
 }
 
 defineScreenshot('shortcuts', { scenario: 'upcoming' }, openShortcuts);
-defineScreenshot('shortcuts-tips', { scenario: 'upcoming' }, async (page) => {
-  await openShortcuts(page, 'Small');
-  await page.getByText('Use your own words').scrollIntoViewIfNeeded();
-});
+defineScreenshot('shortcuts-tips', { scenario: 'upcoming' }, openTips);
 defineScreenshot('shortcuts-android', { scenario: 'twins' }, async (page) => {
   await page.evaluate(() => (window.napling.runtime.services.platform = 'android'));
   await openShortcuts(page);
@@ -48,6 +50,8 @@ defineScreenshot('shortcuts-lock-screen', { scenario: 'window-open' }, (page) =>
 defineScreenshot('shortcuts-long-name-12h', { scenario: 'long-name', clock: '12h' }, (page) =>
   openShortcuts(page, 'Small'),
 );
+defineScreenshot('shortcuts-12h', { scenario: 'first-days', clock: '12h' }, openShortcuts);
+defineScreenshot('shortcuts-large-text', { scenario: 'upcoming', hasLargeText: true }, openTips);
 for (const scenario of WIDGET_SCENARIOS) {
   defineScreenshot(`widget-${scenario}`, { scenario }, openShortcuts);
 }

@@ -21,7 +21,7 @@ export function WidgetPreview({ snapshot, isWide }: WidgetPreviewProps): ReactEl
   const { palette, moon, clouds } = getWidgetTheme(entry.scene, colorScheme);
   const moonSize = isWide ? SIZES.largeMoon : SIZES.smallMoon;
   // The real widgets shrink a long value until it fits.
-  const valueSize = Math.min(isWide ? 28 : 22, (isWide ? 365 : 255) / entry.value.length);
+  const valueSize = Math.min(isWide ? 28 : 22, (isWide ? 330 : 235) / entry.value.length);
 
   return (
     <View
@@ -52,7 +52,12 @@ export function WidgetPreview({ snapshot, isWide }: WidgetPreviewProps): ReactEl
           <PreviewText variant="label" tone="muted" className="text-[11px]">
             {entry.label}
           </PreviewText>
-          <PreviewText variant="figure" tone="accentText" style={{ fontSize: valueSize }}>
+          <PreviewText
+            variant="figure"
+            tone="accentText"
+            adjustsFontSizeToFit
+            style={{ fontSize: valueSize }}
+          >
             {entry.value}
           </PreviewText>
           <PreviewText tone="muted">{entry.hint}</PreviewText>

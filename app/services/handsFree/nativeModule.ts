@@ -15,6 +15,7 @@ interface IosFunctions {
 interface AndroidFunctions {
   canScheduleExactAlarms(): boolean;
   openExactAlarmSettings(): void;
+  grantWidgetImagesToLaunchers(): void;
   /** Replaces the previous request. */
   scheduleWidgetUpdate(at: number): void;
 }

@@ -5,7 +5,7 @@ import type { Instant } from '@/app/domain/time';
 // declares the same fields, and `npm run check:native` fails when the two files differ.
 
 /** Selects the moon's picture. In the dark theme, the sky is dim unless it is `awake`. */
-export type WidgetScene = 'awake' | 'asleep' | 'nightWaking';
+type WidgetScene = 'awake' | 'asleep' | 'nightWaking';
 
 /** What a widget shows from `start` until the next entry. Its text names no elapsed time. */
 export interface WidgetEntry {
@@ -24,7 +24,7 @@ export interface WidgetEntry {
 }
 
 /** What Siri says and the widget shows when a sleep starts while JavaScript is not running. */
-export interface VoiceOutcome {
+interface VoiceOutcome {
   kind: SleepKind;
   reply: string;
   /** Native code sets `start`, `sleepStart` and `value` to the time of the command. */

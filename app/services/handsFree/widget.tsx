@@ -16,6 +16,7 @@ const ANDROID_WIDGET_NAME = 'SleepWidget';
 
 /** An Android widget is a picture without a timeline, so an alarm redraws it at the next entry. */
 async function drawAndroidWidgets(snapshot: WidgetSnapshot): Promise<void> {
+  nativeModule.grantWidgetImagesToLaunchers();
   await requestWidgetUpdate({
     widgetName: ANDROID_WIDGET_NAME,
     renderWidget: ({ width }) => ({

@@ -8,5 +8,6 @@ export const nativeModule: typeof realModule = {
   setLiveActivities: jest.fn(),
   canScheduleExactAlarms: jest.fn(),
   openExactAlarmSettings: jest.fn(),
+  grantWidgetImagesToLaunchers: jest.fn(),
   scheduleWidgetUpdate: jest.fn(),
 };

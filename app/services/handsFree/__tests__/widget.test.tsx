@@ -67,6 +67,12 @@ test("opens the baby's Home when the Android widget is tapped", async () => {
   });
 });
 
+test("lets Android's launchers read the widget's picture", async () => {
+  nativeModule.grantWidgetImagesToLaunchers.mockClear();
+  await writeSnapshotOn('android');
+  expect(nativeModule.grantWidgetImagesToLaunchers).toHaveBeenCalledTimes(1);
+});
+
 test('asks Android for a redraw when the window closes', async () => {
   await writeSnapshotOn('android');
   expect(nativeModule.scheduleWidgetUpdate).toHaveBeenLastCalledWith(parseTime('12:00'));

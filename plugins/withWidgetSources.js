@@ -1,6 +1,6 @@
-import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
-import { cpSync, rmSync } from 'node:fs';
-import { basename, join } from 'node:path';
+const { withDangerousMod } = require('expo/config-plugins');
+const { cpSync, rmSync } = require('node:fs');
+const { basename, join } = require('node:path');
 
 const FONT_PATHS = [
   'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
@@ -8,8 +8,11 @@ const FONT_PATHS = [
   'nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
 ].map((path) => `node_modules/@expo-google-fonts/${path}`);
 
-/** The iOS widget extension links no pod, so it gets a copy of the shared Swift and of the fonts. */
-const withWidgetSources: ConfigPlugin = (config) =>
+/**
+ * The iOS widget extension links no pod, so it gets a copy of the shared Swift and of the fonts.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withWidgetSources = (config) =>
   withDangerousMod(config, [
     'ios',
     (modConfig) => {
@@ -26,4 +29,4 @@ const withWidgetSources: ConfigPlugin = (config) =>
     },
   ]);
 
-export default withWidgetSources;
+module.exports = withWidgetSources;

@@ -1,9 +1,12 @@
-import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+const { withDangerousMod } = require('expo/config-plugins');
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 
-/** Copies plugins/android into the app's resources. Gradle fills no placeholder in a resource. */
-const withAndroidResources: ConfigPlugin = (config) =>
+/**
+ * Copies plugins/android into the app's resources. Gradle fills no placeholder in a resource.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withAndroidResources = (config) =>
   withDangerousMod(config, [
     'android',
     (modConfig) => {
@@ -20,4 +23,4 @@ const withAndroidResources: ConfigPlugin = (config) =>
     },
   ]);
 
-export default withAndroidResources;
+module.exports = withAndroidResources;

@@ -1,15 +1,15 @@
-import {
+const {
   AndroidConfig,
-  type ConfigPlugin,
   withAndroidManifest,
   withGradleProperties,
   withInfoPlist,
-} from 'expo/config-plugins';
+} = require('expo/config-plugins');
 
 /** AsyncStorage's default limit on Android is 6 MB. */
 const DATABASE_SIZE_MB = 200;
 
-const withDatabaseSize: ConfigPlugin = (config) =>
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withDatabaseSize = (config) =>
   withGradleProperties(config, (modConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       modConfig.modResults,
@@ -19,7 +19,8 @@ const withDatabaseSize: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const withAndroidBackup: ConfigPlugin = (config) =>
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withAndroidBackup = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:fullBackupContent'] = '@xml/backup_rules';
@@ -27,14 +28,17 @@ const withAndroidBackup: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const withIosBackup: ConfigPlugin = (config) =>
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withIosBackup = (config) =>
   withInfoPlist(config, (modConfig) => {
     modConfig.modResults.RCTAsyncStorageExcludeFromBackup = false;
     return modConfig;
   });
 
-/** Makes room for years of history, and lets it move to a new phone with the system's backup. */
-const withLocalStorage: ConfigPlugin = (config) =>
-  withIosBackup(withAndroidBackup(withDatabaseSize(config)));
+/**
+ * Makes room for years of history, and lets it move to a new phone with the system's backup.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withLocalStorage = (config) => withIosBackup(withAndroidBackup(withDatabaseSize(config)));
 
-export default withLocalStorage;
+module.exports = withLocalStorage;

@@ -1,9 +1,4 @@
-import {
-  AndroidConfig,
-  type ConfigPlugin,
-  withEntitlementsPlist,
-  withInfoPlist,
-} from 'expo/config-plugins';
+const { AndroidConfig, withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 
 const UNUSED_ANDROID_PERMISSIONS = [
   // Expo's template, expo-file-system and expo-network
@@ -35,25 +30,32 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-const withoutPushEntitlement: ConfigPlugin = (config) =>
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withoutPushEntitlement = (config) =>
   withEntitlementsPlist(config, (modConfig) => {
     delete modConfig.modResults['aps-environment'];
     return modConfig;
   });
 
-/** expo-task-manager adds this mode. The background task uses `processing` only. */
-const withoutBackgroundFetch: ConfigPlugin = (config) =>
+/**
+ * expo-task-manager adds this mode. The background task uses `processing` only.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withoutBackgroundFetch = (config) =>
   withInfoPlist(config, (modConfig) => {
     const infoPlist = modConfig.modResults;
     infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
     return modConfig;
   });
 
-/** Removes what libraries add by default. It is first in app.json, so that its changes apply last. */
-const withoutUnusedCapabilities: ConfigPlugin = (config) =>
+/**
+ * Removes what libraries add by default. It is first in app.json, so that its changes apply last.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withoutUnusedCapabilities = (config) =>
   AndroidConfig.Permissions.withBlockedPermissions(
     withoutBackgroundFetch(withoutPushEntitlement(config)),
     UNUSED_ANDROID_PERMISSIONS,
   );
 
-export default withoutUnusedCapabilities;
+module.exports = withoutUnusedCapabilities;
