@@ -4,9 +4,9 @@ import { type CalendarDate, parseCalendarDate, toCalendarDate } from '@/app/doma
 
 import { buildSleepSession } from './builders';
 
-type TimeRange = `${string}-${string}`;
+export type TimeRange = `${string}-${string}`;
 
-interface Routine {
+export interface Routine {
   naps?: TimeRange[];
   /** A time before 12:00 is on the next date. */
   night?: TimeRange[];

@@ -3,7 +3,8 @@ import { type Instant, setMinuteOfDay } from '../time';
 import { getWallClockMinute } from './dayRange';
 import type { NightSummary } from './daySummary';
 
-const MIN_NIGHT_COUNT = 3;
+/** The fewest nights that can have a usual time. */
+export const MIN_NIGHT_COUNT = 3;
 const ROUNDING_STEP_MIN = 5;
 
 /** A time is usual when this share of the nights lies within `MAX_DEVIATION_MIN` of it. */
@@ -13,9 +14,14 @@ const MAX_DEVIATION_MIN = 45;
 /** A date on which no time zone changes its clock, so that every time of day exists. */
 const REFERENCE_DAY = Date.UTC(2025, 0, 15);
 
+/** An instant at which the clock shows `minuteOfDay`. Its date has no meaning. */
+export function createTimeOfDay(minuteOfDay: number): Instant {
+  return setMinuteOfDay(REFERENCE_DAY, minuteOfDay);
+}
+
 /**
- * The median time of day at which `nights` started or ended, to 5 minutes. The result's date has no
- * meaning. Null when the nights are too few, or too far apart to have a usual time.
+ * The median time of day at which `nights` started or ended, to 5 minutes. Null when the nights
+ * are too few, or too far apart to have a usual time.
  */
 export function getUsualTime(
   nights: readonly NightSummary[],
@@ -27,5 +33,5 @@ export function getUsualTime(
 
   const agreeing = minutes.filter((minute) => Math.abs(minute - median) <= MAX_DEVIATION_MIN);
   if (agreeing.length / nights.length < MIN_AGREEING_SHARE) return null;
-  return setMinuteOfDay(REFERENCE_DAY, Math.round(median / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN);
+  return createTimeOfDay(Math.round(median / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN);
 }

@@ -1,11 +1,9 @@
 import { buildBaby, buildBabyLog, buildSleepSession, parseTime } from '@/test/builders';
-import { buildDayRange, buildRoutine } from '@/test/summaryBuilders';
+import { buildDayRange, buildRoutine, type Routine } from '@/test/summaryBuilders';
 import { setTimeZone } from '@/test/timeZone';
 
 import type { SleepSession } from '../../records';
 import { summarizeDays } from '../daySummary';
-
-type Routine = Parameters<typeof buildRoutine>[1];
 
 const FULL_DAY: Routine = { naps: ['12:00-14:00'], night: ['19:30-06:30'] };
 
