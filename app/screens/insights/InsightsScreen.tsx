@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { TabScreen } from '@/app/components/TabScreen';
+import { PillButton } from '@/app/components/ui/PillButton';
+import { useAppState } from '@/app/hooks/useAppState';
+import { useSelectedLog } from '@/app/hooks/useSelectedLog';
+import { useAppNavigation } from '@/app/screens/routes';
+import { HistoryLoading } from '@/app/screens/timeline/HistoryLoading';
+
+import { EmptyInsights } from './EmptyInsights';
+import { InsightsContent } from './InsightsContent';
+
+export function InsightsScreen(): ReactElement {
+  const log = useSelectedLog();
+  const isFullyLoaded = useAppState((state) => state.loadStatus === 'fullyLoaded');
+  const { navigate } = useAppNavigation();
+
+  if (!isFullyLoaded || log.sessions.length === 0) {
+    return (
+      <TabScreen title="Insights">
+        {isFullyLoaded ? <EmptyInsights babyName={log.baby.name} /> : <HistoryLoading />}
+      </TabScreen>
+    );
+  }
+  return (
+    <TabScreen
+      title="Insights"
+      headerAction={
+        <PillButton icon="share-outline" label="Export" onPress={() => navigate('Export')} />
+      }
+    >
+      <InsightsContent log={log} />
+    </TabScreen>
+  );
+}
