@@ -8,6 +8,7 @@ import { type Seed, seedKeyValueStore } from '@/dev/seedKeyValueStore';
 import { createStandIns, type StandIns } from '@/dev/standIns/createStandIns';
 
 import { buildBaby, parseTime } from './builders';
+import { waitForTabTransition } from './userActions';
 
 interface RenderOptions extends Seed {
   /** As `parseTime` reads it. Defaults to 12:00. */
@@ -43,6 +44,7 @@ async function launchApp(services: StandIns): Promise<RenderedApp> {
   render(<App runtime={runtime} />);
   await waitFor(() => expect(runtime.store.getState().loadStatus).toMatch(/fullyLoaded|failed/));
   await screen.findAllByRole('heading');
+  await waitForTabTransition();
 
   return {
     services,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import { PICKER_LABEL } from '@/dev/standIns/pickerText';
 
@@ -14,7 +14,20 @@ async function pressControl(role: string, name: Name): Promise<void> {
 export const pressButton = (name: Name): Promise<void> => pressControl('button', name);
 export const chooseOption = (name: Name): Promise<void> => pressControl('radio', name);
 export const toggleSwitch = (name: Name): Promise<void> => pressControl('switch', name);
-export const openTab = (name: Name): Promise<void> => pressControl('tab', name);
+
+export async function openTab(name: Name): Promise<void> {
+  await pressControl('tab', name);
+  await waitForTabTransition();
+}
+
+/** The tab navigator updates its state 32 ms after it shows a tab. */
+export function waitForTabTransition(): Promise<void> {
+  return act(async () => {
+    // The first timer lets the navigator's own start.
+    await setTimeout(20);
+    await setTimeout(40);
+  });
+}
 
 export async function enterText(label: Name, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -3,16 +3,16 @@ import { getClosedSessionsOverlapping, getFeedsIn, getSessionInterval } from './
 import type { BabyLog, SleepKind } from './records';
 import type { ForecastEntry } from './suggestions/dayForecast';
 import type { GuidanceState } from './suggestions/guidanceState';
+import { NOON_MINUTE } from './suggestions/timesOfDay';
 import { addCalendarDays, getMinuteOfDay, HOUR_MS, type Instant, setMinuteOfDay } from './time';
 
 const DAY_MINUTES = { start: 6 * 60, end: 20 * 60 };
 const NIGHT_MINUTES = { start: 19 * 60, end: 7 * 60 };
-const NOON_MINUTE = 12 * 60;
 
 /** Growing by two hours keeps the period's midpoint, which has a label, on the hour. */
 const GROWTH_STEP_MS = 2 * HOUR_MS;
 
-export interface SleepSpan extends Interval {
+interface SleepSpan extends Interval {
   kind: SleepKind;
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { HeroFigure } from '@/app/components/HeroFigure';
 import { Card } from '@/app/components/ui/Card';
 import { Icon } from '@/app/components/ui/Icon';
 import { Pressable } from '@/app/components/ui/Pressable';
@@ -18,9 +19,6 @@ import { describeGuidance } from '@/app/text/describeGuidance';
 import { DayStripChart } from './DayStripChart';
 import { ForecastSheet } from './ForecastSheet';
 import { RestStatusButton } from './RestStatusButton';
-
-/** A longer value, such as `11:40 am – 12:20 pm`, takes a smaller size to stay on one line. */
-const MAX_HERO_LENGTH = 14;
 
 interface GuidanceCardProps {
   log: BabyLog;
@@ -61,14 +59,7 @@ export function GuidanceCard({
           </View>
         )}
       </View>
-      <Text
-        variant={text.value.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
-        tone="accentText"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {text.value}
-      </Text>
+      <HeroFigure value={text.value} />
       <Text variant="detail" tone="muted">
         {hint}
       </Text>
