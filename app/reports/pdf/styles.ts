@@ -2,7 +2,7 @@ import { markup } from './markup';
 
 /**
  * The height that sections may fill. The shortest page is US Letter under WebKit, which prints 1.25
- * CSS pixels to the point: 990 px, of which the padding and the running header take 108.
+ * CSS pixels to the point: 990 px. The top padding and the header take 72, and 40 stay free below.
  */
 export const PAGE_CONTENT_HEIGHT_PX = 878;
 export const SECTION_TITLE_HEIGHT_PX = 40;
@@ -38,7 +38,7 @@ small { font-size: 9.5px; }
 svg { display: block; overflow: visible; }
 svg text { fill: ${COLORS.muted}; font-size: 9px; }
 
-.page { padding: 44px 44px 36px; }
+.page { padding: 44px 44px 0; }
 .page + .page { page-break-before: always; }
 .row { display: flex; justify-content: space-between; gap: 16px; white-space: nowrap; }
 .truncated { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
