@@ -3,8 +3,6 @@ import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-export const PDF_MIME_TYPE = 'application/pdf';
-
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-print writes. A PDF stays there if the app is killed before it is moved. */
 const PRINT_DIRECTORY_NAME = 'Print';
@@ -53,7 +51,7 @@ export const phoneFileSharing: FileSharing = {
     });
     const file = prepareExportFile(name);
     await new File(uri).move(file, { overwrite: true });
-    return { uri: file.uri, name, mimeType: PDF_MIME_TYPE };
+    return { uri: file.uri, name, mimeType: 'application/pdf' };
   },
 
   readBytes: ({ uri }) => new File(uri).bytes(),

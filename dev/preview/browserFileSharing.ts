@@ -1,4 +1,5 @@
 import type { ExportedFile, FileSharing } from '@/app/services/fileSharing';
+
 import { FakeFileSharing } from '@/dev/standIns/FakeFileSharing';
 
 /** A page cannot read the PDF that its print dialog makes, so a link from the preview gets this. */

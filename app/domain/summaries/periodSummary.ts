@@ -4,7 +4,7 @@ import type { DayStatus } from './dayStatus';
 import type { DaySummary, NightSummary } from './daySummary';
 
 /** Figures per day. Each is null when no day of the period counts towards it. */
-export interface DailyAverages {
+interface DailyAverages {
   totalMin: number | null;
   napMin: number | null;
   napCount: number | null;

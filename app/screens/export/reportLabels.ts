@@ -15,6 +15,6 @@ export const FORMAT_DESCRIPTIONS: Record<ReportFormat, string> = {
 };
 
 export const REPORT_ERROR_MESSAGES: Record<ReportErrorCode, string> = {
-  emptyRange: 'No sleep is logged on these dates. Choose other dates to make a report.',
+  emptyRange: 'Choose dates that have sleep logged.',
   rangeTooLong: `A PDF covers up to ${MAX_PDF_YEAR_COUNT} years. Choose fewer days, or CSV.`,
 };

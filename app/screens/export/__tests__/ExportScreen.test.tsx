@@ -47,7 +47,7 @@ test('starts "All" on the day of the first session', async () => {
 test('explains an empty range and disables sharing', async () => {
   await pickValue(/^To,/, '2027-01-05');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^No sleep is logged on these dates/);
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose dates that have sleep logged.');
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 

@@ -10,7 +10,7 @@ import { chooseOption, openTab, pressButton } from '@/test/userActions';
 
 let app: RenderedApp;
 
-const listLinks = () => app.runtime.sync.api.listReports(BABY_ID);
+const listLinks = () => act(() => app.runtime.sync.api.listReports(BABY_ID));
 
 const getReportRequests = () =>
   app.services.network.requests.filter(({ path }) => path.includes('/reports'));
@@ -98,7 +98,9 @@ describe('revoking', () => {
   });
 
   test('succeeds when the link is already gone', async () => {
-    for (const { id } of await listLinks()) await app.runtime.sync.api.revokeReport(BABY_ID, id);
+    for (const { id } of await listLinks()) {
+      await act(() => app.runtime.sync.api.revokeReport(BABY_ID, id));
+    }
 
     await pressButton('Revoke link');
 

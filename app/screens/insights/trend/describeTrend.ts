@@ -19,7 +19,7 @@ import {
   formatTimeRange,
 } from '@/app/text/formatTime';
 
-export interface Headline {
+interface Headline {
   value: string;
   caption: string;
 }
