@@ -6,6 +6,9 @@ import { QUARANTINE_PREFIX } from './keys';
 
 const FORMAT_VERSION = 1;
 
+/** Android writes a value of over 2 MiB, but never reads it back. Large values are ASCII. */
+const MAX_VALUE_LENGTH = 2_000_000;
+
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
 /** Undefined when `text` is not JSON. */
@@ -72,6 +75,9 @@ export class JsonStore {
   }
 
   private async writeText(key: string, text: string): Promise<void> {
+    if (text.length > MAX_VALUE_LENGTH) {
+      throw new Error(`length of ${key} must be at most ${MAX_VALUE_LENGTH}, got ${text.length}`);
+    }
     await this.keyValueStore.setItem(key, text);
     this.keys.add(key);
   }

@@ -1,3 +1,4 @@
+import { addMinutes } from '@/app/domain/time';
 import { BABY_ID, buildFeed, buildSleepSession } from '@/test/builders';
 import { openSyncedTestStore, openTestStore } from '@/test/testStore';
 
@@ -50,4 +51,17 @@ test('undo after a sync puts a tombstone for each record in the outbox', async (
   await store.exchangeChanges();
   await store.actions.undoImport(receipt);
   expect(store.getState().pendingCounts).toEqual({ [BABY_ID]: 4 });
+});
+
+test('refuses an import that would make a month too large for Android to read', async () => {
+  const feed = buildFeed('2026-12-01 00:00');
+  const feeds = Array.from({ length: 25_000 }, (_, index) => ({
+    ...feed,
+    time: addMinutes(feed.time, index),
+  }));
+  const store = await openTestStore({ feeds: [feed] });
+  await expect(store.actions.importRecords(BABY_ID, { sessions: [], feeds })).rejects.toThrow(
+    'must be at most 2000000',
+  );
+  expect((await store.restartApp()).getLog().feeds).toEqual([feed]);
 });
