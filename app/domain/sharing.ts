@@ -28,4 +28,6 @@ export interface Share extends Membership {
   isGone: boolean;
   /** Only with `isGone`: the user knows, and keeps the baby on this phone alone. */
   isKeptLocal?: boolean;
+  /** The id to which the baby is being copied, to be uploaded as a new log. */
+  newBabyId?: string;
 }

@@ -97,6 +97,7 @@ export const shareSchema = z.nullable(
     lastSyncedAt: optionalNumber,
     isGone: z.boolean(),
     isKeptLocal: z.optional(z.boolean()),
+    newBabyId: z.optional(z.string()),
   }),
 );
 

@@ -43,7 +43,7 @@ export interface SyncStore {
   /** Null signs out. Shares and records stay. */
   setAccount(account: Account | null): Promise<void>;
 
-  /** Stores a share that the server reported. A live share of the same user keeps its cursor. */
+  /** Stores a share that the server reported. A former share of that baby passes on its cursor. */
   saveMembership(membership: Membership): Promise<void>;
   /**
    * Prepares the first upload of a baby, with `userId` as its owner, and resolves to the id under

@@ -133,14 +133,24 @@ test('an outdated copy left by a kill does not outlive its dropped record', asyn
   expect((await restarted.restartApp()).getLog().sessions).toEqual([]);
 });
 
-test.each([0, 1, 2, 3, 4, 5, 6, 7])(
-  'a kill before write %i of a change of baby id leaves only whole copies',
-  async (index) => {
+describe.each([0, 1, 2, 3, 4, 5, 6, 7, 8])('a kill before write %i of a new baby id', (index) => {
+  async function restartAfterKill() {
     const shares = [buildShare({ isGone: true })];
     const store = await openSyncedTestStore({ sessions: SESSIONS, shares });
     store.keyValueStore.failWrites({ afterCount: index });
     await expect(store.sync.shareBaby(BABY_ID, 'user-1')).rejects.toThrow();
-    const { logs } = (await store.restartApp()).getState();
+    store.keyValueStore.recover();
+    return store.restartApp();
+  }
+
+  test('leaves only whole copies', async () => {
+    const { logs } = (await restartAfterKill()).getState();
     expect(new Set(logs.map(({ sessions }) => sessions.length))).toEqual(new Set([3]));
-  },
-);
+  });
+
+  test('leaves one copy after a repeat', async () => {
+    const store = await restartAfterKill();
+    const babyId = await store.sync.shareBaby(BABY_ID, 'user-1');
+    expect(store.getState().pendingCounts).toEqual({ [babyId]: 4 });
+  });
+});

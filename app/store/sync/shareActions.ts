@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Account, Membership, Share } from '@/app/domain/sharing';
+import type { Account, Membership } from '@/app/domain/sharing';
 import type { BabyStorage } from '@/app/storage/BabyStorage';
 import { createPendingEntry, getAllRecords } from '@/app/storage/entries';
 
@@ -14,15 +14,11 @@ export function setAccount({ database }: ActionContext, account: Account | null)
   return database.account.save(account);
 }
 
-function isLiveShareOf(share: Share | null, userId: string): boolean {
-  return share?.userId === userId && !share.isGone;
-}
-
 export function saveMembership({ database }: ActionContext, membership: Membership): Promise<void> {
-  const baby = database.getOrCreateBaby(membership.babyId);
-  return isLiveShareOf(baby.share.value, membership.userId)
-    ? baby.updateShare(membership)
-    : baby.share.save({ ...membership, cursor: null, lastSyncedAt: null, isGone: false });
+  const { share } = database.getOrCreateBaby(membership.babyId);
+  // Only a former cursor lets the server say that it has cleared tombstones or lost records since.
+  const { cursor = null, lastSyncedAt = null } = share.value ?? {};
+  return share.save({ ...membership, cursor, lastSyncedAt, isGone: false });
 }
 
 export async function markShareGone({ database }: ActionContext, babyId: string): Promise<void> {
@@ -66,15 +62,16 @@ export async function moveEntries(
   await replaceBaby(context, sourceBabyId, targetBabyId);
 }
 
-/** The original is removed last, so an interruption can leave two copies but never none. */
-async function assignNewBabyId(context: ActionContext, babyId: string): Promise<string> {
+/** Resolves to the new id. It is stored first, so a repeat completes the same copy. */
+async function copyToNewBabyId(context: ActionContext, babyId: string): Promise<string> {
   const { database, readLog } = context;
-  const baby = { ...readLog(babyId).baby, id: createUuid() };
-  const target = database.getOrCreateBaby(baby.id);
-  await copyHistory(database.getBaby(babyId), target);
-  await target.profile.save(createPendingEntry(baby));
-  await replaceBaby(context, babyId, baby.id);
-  return baby.id;
+  const source = database.getBaby(babyId);
+  const newBabyId = source.share.value?.newBabyId ?? createUuid();
+  await source.updateShare({ newBabyId });
+  const target = database.getOrCreateBaby(newBabyId);
+  await copyHistory(source, target);
+  await putNewerRecords(target.profile, [{ ...readLog(babyId).baby, id: newBabyId }]);
+  return newBabyId;
 }
 
 export async function shareBaby(
@@ -83,11 +80,13 @@ export async function shareBaby(
   userId: string,
 ): Promise<string> {
   const share = context.database.getBaby(localBabyId).share.value;
-  if (isLiveShareOf(share, userId)) return localBabyId;
+  if (share?.userId === userId && !share.isGone) return localBabyId;
 
   // The server keeps a baby id reserved once it has been used.
-  const babyId = share ? await assignNewBabyId(context, localBabyId) : localBabyId;
+  const babyId = share ? await copyToNewBabyId(context, localBabyId) : localBabyId;
   await restartPush(context, babyId);
   await saveMembership(context, { babyId, userId, role: 'owner', joinedAt: context.now });
+  // The original is removed last, so an interruption can leave two copies but never none.
+  if (share) await replaceBaby(context, localBabyId, babyId);
   return babyId;
 }

@@ -94,6 +94,18 @@ test('a partner who rejoins sends what they logged after leaving', async () => {
   expect(owner.getSessions()).toEqual([nap]);
 });
 
+test('a partner who rejoins after 180 days drops a session that was deleted meanwhile', async () => {
+  const nap = buildSleepSession('06:00', '07:00');
+  const { server, owner, partner } = await startSharedDevices({ sessions: [nap] });
+  await partner.sync.sharing.leaveBaby(BABY_ID);
+  await owner.store.actions.deleteSession(nap);
+  await waitUntilIdle();
+  server.getRecordLog(BABY_ID).purgeTombstones();
+  await partner.sync.sharing.joinBaby((await owner.sync.api.createInvite(BABY_ID)).code);
+  await waitUntilIdle();
+  expect(partner.getSessions()).toEqual([]);
+});
+
 test('an erased baby is not uploaded again by switching modes', async () => {
   const { owner } = await startSharedDevices();
   await owner.sync.sharing.eraseServerCopy(BABY_ID);

@@ -28,13 +28,18 @@ test('a joined baby appears with its earlier pages once its record is pulled', a
 });
 
 test.each([
-  ['a live share keeps its cursor', {}, 'cursor-1'],
-  ['a share that was gone starts again', { isGone: true }, null],
-  ['a share of another account starts again', { userId: 'user-2' }, null],
-])('when a membership is saved, %s', async (_, overrides, cursor) => {
+  ['is live', {}],
+  ['was gone', { isGone: true, isKeptLocal: true }],
+  ['belonged to another account', { userId: 'user-2' }],
+])('a saved membership replaces a share that %s, and keeps its cursor', async (_, overrides) => {
   const store = await openSyncedTestStore({ shares: [buildShare(overrides)] });
   await store.sync.saveMembership(membership);
-  expect(store.getState().shares[BABY_ID]).toMatchObject({ ...membership, cursor, isGone: false });
+  expect(store.getState().shares[BABY_ID]).toEqual({
+    ...membership,
+    cursor: 'cursor-1',
+    lastSyncedAt: null,
+    isGone: false,
+  });
 });
 
 test('a share that is gone keeps its local copy', async () => {
