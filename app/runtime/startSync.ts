@@ -39,7 +39,10 @@ export function startSync(
 
   const abortController = new AbortController();
   const { signal } = abortController;
-  const loop = new RetryLoop(() => syncBabies({ store, api, activity, signal }), clock);
+  const loop = new RetryLoop(
+    () => syncBabies({ store, api, sessionToken, activity, signal }),
+    clock,
+  );
   const syncNow = (): Promise<void> => loop.requestRun();
   const stopTriggers = startSyncTriggers({
     store,

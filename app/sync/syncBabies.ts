@@ -1,9 +1,10 @@
 import type { ApiClient } from '@/app/api/ApiClient';
 import { getApiErrorCode, getRetryAfterMs } from '@/app/api/ApiError';
 
+import type { SessionToken } from './SessionToken';
 import { setBabyActivity, type SyncActivityStore } from './syncActivity';
 import { getPendingCount, getSyncedBabyIds, isBabySyncOn } from './syncSelectors';
-import type { OutgoingChanges, RecordSet, SyncStore } from './SyncStore';
+import type { RecordSet, SyncStore } from './SyncStore';
 
 /** A quarter of the server's limit: about 90 kB, which a weak connection sends within the timeout. */
 const MAX_RECORDS_PER_REQUEST = 250;
@@ -11,6 +12,7 @@ const MAX_RECORDS_PER_REQUEST = 250;
 interface SyncContext {
   store: SyncStore;
   api: ApiClient;
+  sessionToken: SessionToken;
   activity: SyncActivityStore;
   /** Aborted when the runtime stops. */
   signal: AbortSignal;
@@ -20,30 +22,34 @@ function countRecords({ baby, sessions, feeds }: RecordSet): number {
   return (baby ? 1 : 0) + sessions.length + feeds.length;
 }
 
-/** Updates the store after the server refused `sent`. Rethrows an `error` that needs a later retry. */
-function recoverFromRefusal(
-  store: SyncStore,
-  sent: OutgoingChanges,
-  error: unknown,
-): Promise<void> {
+/** Updates the store after the server refused a request. Rethrows any other `error`. */
+function recoverFromRefusal(store: SyncStore, babyId: string, error: unknown): Promise<void> {
   const code = getApiErrorCode(error);
-  if (code === 'notMember') return store.markShareGone(sent.babyId);
-  if (sent.cursor === null) throw error;
-  if (code === 'cursorConflict' || code === 'invalidCursor') return store.restartPush(sent.babyId);
-  if (code === 'cursorExpired') return store.restartPull(sent.babyId);
+  if (code === 'notMember') return store.markShareGone(babyId);
+  if (code === 'cursorConflict' || code === 'invalidCursor') return store.restartPush(babyId);
+  if (code === 'cursorExpired') return store.restartPull(babyId);
   throw error;
+}
+
+/** False when only the user can remove the cause. */
+function isRetryable(error: unknown): boolean {
+  const code = getApiErrorCode(error);
+  return code !== 'unauthorized' && code !== 'babyLimitReached';
 }
 
 /** Exchanges changes until the outbox is empty and the server has no further page. */
 async function syncBaby(
-  { store, api, activity, signal }: SyncContext,
+  { store, api, sessionToken, activity, signal }: SyncContext,
   babyId: string,
 ): Promise<void> {
   // The user can switch to device only, sign out or remove the baby during any await.
   const isCancelled = (): boolean => signal.aborted || !isBabySyncOn(store.getState(), babyId);
   const progress = { sentCount: 0, receivedCount: 0 };
   let recordLimit = MAX_RECORDS_PER_REQUEST;
+  let hasRecovered = false;
 
+  // Read first, so that no I/O lies between the last check of `isCancelled` and the request.
+  await sessionToken.requireToken();
   while (!isCancelled()) {
     const sent = await store.getOutgoingChanges(babyId, recordLimit);
     if (isCancelled()) return;
@@ -62,7 +68,10 @@ async function syncBaby(
       if (getApiErrorCode(error) === 'payloadTooLarge' && countRecords(sent) > 1) {
         recordLimit = Math.floor(countRecords(sent) / 2);
       } else {
-        await recoverFromRefusal(store, sent, error);
+        // A second refusal waits for the backoff: a restart can send the whole history.
+        if (hasRecovered) throw error;
+        await recoverFromRefusal(store, babyId, error);
+        hasRecovered = true;
       }
     }
   }
@@ -80,7 +89,7 @@ export async function syncBabies(context: SyncContext): Promise<void> {
         setBabyActivity(activity, babyId, { type: 'idle' });
       } catch (error) {
         setBabyActivity(activity, babyId, { type: 'failed', error });
-        errors.push(error);
+        if (isRetryable(error)) errors.push(error);
       }
     }),
   );

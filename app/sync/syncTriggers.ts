@@ -19,12 +19,15 @@ interface TriggerContext extends Pick<Services, 'appLifecycle' | 'network'> {
   syncNow(): Promise<void>;
 }
 
-/** Whether a baby has started to sync, or its outbox has grown. */
+/** Whether a baby has started to sync, or a log with pending records has changed. */
 function hasNewWork(state: SyncStoreState, previous: SyncStoreState): boolean {
+  const changedIds = state.logs
+    .filter((log) => !previous.logs.includes(log))
+    .map(({ baby }) => baby.id);
   return getSyncedBabyIds(state).some(
     (babyId) =>
       !isBabySyncOn(previous, babyId) ||
-      getPendingCount(state, babyId) > getPendingCount(previous, babyId),
+      (changedIds.includes(babyId) && getPendingCount(state, babyId) > 0),
   );
 }
 
