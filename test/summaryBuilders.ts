@@ -1,6 +1,6 @@
 import type { SleepSession } from '@/app/domain/records';
-import { type DayRange, listDays, offsetDay } from '@/app/domain/summaries/dayRange';
-import { type CalendarDate, parseCalendarDate, toCalendarDate } from '@/app/domain/time';
+import { type DayRange, listDays } from '@/app/domain/summaries/dayRange';
+import { type CalendarDate, offsetDay, parseCalendarDate, toCalendarDate } from '@/app/domain/time';
 
 import { buildSleepSession } from './builders';
 

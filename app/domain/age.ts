@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
 import type { Baby } from './records';
-import { addCalendarDays, type Instant, parseCalendarDate } from './time';
+import { addCalendarDays, DAYS_PER_WEEK, type Instant, parseCalendarDate } from './time';
 
 const FULL_TERM_WEEKS = 40;
 const ADJUSTMENT_END_MONTHS = 24;
@@ -41,6 +41,6 @@ export function isAgeAdjusted(baby: Baby, at: Instant): boolean {
 
 /** The age that suggestions and the rest status use. Chronological unless `isAgeAdjusted`. */
 export function getAdjustedAge(baby: Baby, at: Instant): Age {
-  const adjustmentDays = getAdjustmentWeeks(baby, at) * 7;
+  const adjustmentDays = getAdjustmentWeeks(baby, at) * DAYS_PER_WEEK;
   return getAgeSince(addCalendarDays(parseCalendarDate(baby.birthDate), adjustmentDays), at);
 }

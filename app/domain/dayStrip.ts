@@ -3,8 +3,8 @@ import { getClosedSessionsOverlapping, getFeedsIn, getSessionInterval } from './
 import type { BabyLog, SleepKind } from './records';
 import type { ForecastEntry } from './suggestions/dayForecast';
 import type { GuidanceState } from './suggestions/guidanceState';
-import { NOON_MINUTE } from './suggestions/timesOfDay';
 import { addCalendarDays, getMinuteOfDay, HOUR_MS, type Instant, setMinuteOfDay } from './time';
+import { getNightDay } from './timesOfDay';
 
 const DAY_MINUTES = { start: 6 * 60, end: 20 * 60 };
 const NIGHT_MINUTES = { start: 19 * 60, end: 7 * 60 };
@@ -40,7 +40,7 @@ function getBasePeriod(now: Instant, isNightInProgress: boolean): Interval {
       end: setMinuteOfDay(now, DAY_MINUTES.end),
     };
   }
-  const evening = minute < NOON_MINUTE ? addCalendarDays(now, -1) : now;
+  const evening = getNightDay(now);
   return {
     start: setMinuteOfDay(evening, NIGHT_MINUTES.start),
     end: setMinuteOfDay(addCalendarDays(evening, 1), NIGHT_MINUTES.end),

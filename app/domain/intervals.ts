@@ -10,6 +10,10 @@ export function getDurationMin(interval: Interval): number {
   return getMinutesBetween(interval.start, interval.end);
 }
 
+export function compareByStart(first: Interval, second: Interval): number {
+  return first.start - second.start;
+}
+
 /** Intervals that only touch do not overlap. */
 export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;

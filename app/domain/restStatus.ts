@@ -1,6 +1,12 @@
 import { getAdjustedAge } from './age';
 import { type DurationRange, getTypicalDailySleep } from './baseline';
-import { clipIntervals, getCoveredMin, type Interval, mergeIntervals } from './intervals';
+import {
+  clipIntervals,
+  compareByStart,
+  getCoveredMin,
+  type Interval,
+  mergeIntervals,
+} from './intervals';
 import { getClosedSessionsOverlapping, getSessionInterval } from './logQueries';
 import { isOpenBeyondLimit } from './openSession';
 import type { BabyLog } from './records';
@@ -21,7 +27,7 @@ export interface RestStatus {
 function getSleepIntervals(log: BabyLog, period: Interval): Interval[] {
   const intervals: Interval[] = getClosedSessionsOverlapping(log.sessions, period);
   if (log.openSession) intervals.push(getSessionInterval(log.openSession, period.end));
-  intervals.sort((first, second) => first.start - second.start);
+  intervals.sort(compareByStart);
   return clipIntervals(mergeIntervals(intervals), period);
 }
 

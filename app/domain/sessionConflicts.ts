@@ -1,5 +1,5 @@
 import { getClosedSessionsOverlapping, getSessionsStartingIn } from './logQueries';
-import type { BabyLog, SleepSession } from './records';
+import type { BabyLog, SleepKind, SleepSession } from './records';
 import { getMinutesBetween } from './time';
 import type { SessionFields } from './validation/validateSession';
 
@@ -7,6 +7,9 @@ import type { SessionFields } from './validation/validateSession';
 
 const DUPLICATE_START_TOLERANCE_MIN = 30;
 const END_CHANGE_TOLERANCE_MIN = 15;
+
+/** An imported row may have no kind yet. */
+type MergeableSession = Omit<SessionFields, 'kind'> & { kind: SleepKind | null };
 
 /** The open sessions that are read as the first one. `openSessions` must ascend by `start`. */
 export function getDuplicateOpenSessions(openSessions: readonly SleepSession[]): SleepSession[] {
@@ -34,7 +37,10 @@ export function getSessionsOverlappingOpenSession({
  * One sleep from two records of it: the earlier start and its kind, the later known end and its
  * mood. The result is open only if both are.
  */
-export function mergeSessionFields(earlier: SleepSession, later: SleepSession): SessionFields {
+export function mergeSessionFields<T extends MergeableSession>(
+  earlier: T,
+  later: T,
+): Pick<T, keyof SessionFields> {
   const isLaterEndingLast = (later.end ?? -Infinity) > (earlier.end ?? -Infinity);
   const [endingFirst, endingLast] = isLaterEndingLast ? [earlier, later] : [later, earlier];
   return {

@@ -17,3 +17,7 @@ export function getMedian(values: readonly number[]): number | null {
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
+
+export function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}

@@ -14,6 +14,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_DAY = 24 * 60;
+
 export function addMinutes(instant: Instant, minutes: number): Instant {
   return instant + minutes * MINUTE_MS;
 }
@@ -27,6 +30,10 @@ export function truncateToSecond(instant: Instant): Instant {
   return Math.floor(instant / SECOND_MS) * SECOND_MS;
 }
 
+export function truncateToMinute(instant: Instant): Instant {
+  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
 /** The device's local midnight at or before `instant`. */
 export function getDayStart(instant: Instant): Instant {
   return startOfDay(instant).getTime();
@@ -35,6 +42,11 @@ export function getDayStart(instant: Instant): Instant {
 /** Keeps the local time of day, so a step across a clock change lasts 23 or 25 hours. */
 export function addCalendarDays(instant: Instant, dayCount: number): Instant {
   return addDays(instant, dayCount).getTime();
+}
+
+/** The start of the day that lies `dayCount` days after the day of `instant`. */
+export function offsetDay(instant: Instant, dayCount: number): Instant {
+  return getDayStart(addCalendarDays(instant, dayCount));
 }
 
 /** The local wall-clock time in whole minutes, from 0 to 1439. */

@@ -9,6 +9,18 @@ export function getTravelShiftMs(instant: Instant, utcOffsetMin: number | null):
   return utcOffsetMin === null ? 0 : (utcOffsetMin - getUtcOffsetMin(instant)) * MINUTE_MS;
 }
 
+/** `utcOffsetMin` for a record that was logged in another time zone, otherwise null. */
+export function getTravelOffsetMin(instant: Instant, utcOffsetMin: number | null): number | null {
+  return getTravelShiftMs(instant, utcOffsetMin) === 0 ? null : utcOffsetMin;
+}
+
+/** The instant that is shown as `shifted` for a record with `travelOffsetMin`. */
+export function unshiftInstant(shifted: Instant, travelOffsetMin: number | null): Instant {
+  // The shift depends on the device's offset at the result, which a first pass estimates.
+  const estimate = shifted - getTravelShiftMs(shifted, travelOffsetMin);
+  return shifted - getTravelShiftMs(estimate, travelOffsetMin);
+}
+
 /** A copy for display and times of day. Never store it, or measure a gap from it. */
 export function shiftSession<T extends SleepSession>(session: T): T {
   const shiftMs = getTravelShiftMs(session.start, session.utcOffsetMin);

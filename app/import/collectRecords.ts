@@ -1,6 +1,6 @@
 import { getFeedsIn } from '@/app/domain/logQueries';
 import type { BabyLog } from '@/app/domain/records';
-import { type Instant, MINUTE_MS } from '@/app/domain/time';
+import { type Instant, MINUTE_MS, truncateToMinute } from '@/app/domain/time';
 import { validateSession } from '@/app/domain/validation/validateSession';
 
 import type { DateOrder } from './cells/parseDate';
@@ -41,7 +41,7 @@ export interface CollectedRecords {
 
 /** Compares to the minute, because saving a file in a spreadsheet drops the seconds. */
 function isFeedLogged(log: BabyLog, feed: ImportedFeed): boolean {
-  const start = feed.time - (feed.time % MINUTE_MS);
+  const start = truncateToMinute(feed.time);
   return getFeedsIn(log.feeds, { start, end: start + MINUTE_MS }).some(
     (loggedFeed) => loggedFeed.type === feed.type,
   );

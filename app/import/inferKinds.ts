@@ -3,11 +3,11 @@ import { addMinutes, DAY_MS, getMinutesBetween, MINUTE_MS } from '@/app/domain/t
 
 import type { ImportedSession, SessionDraft } from './importedRecords';
 
-// Minutes of the day.
-const NIGHT_END = 6 * 60;
-const MORNING_END = 8 * 60;
-const EVENING_START = 17 * 60 + 30;
-const NIGHT_START = 22 * 60;
+// Wall-clock times, in minutes after midnight.
+const NIGHT_END_MINUTE = 6 * 60;
+const MORNING_END_MINUTE = 8 * 60;
+const EVENING_START_MINUTE = 17 * 60 + 30;
+const NIGHT_START_MINUTE = 22 * 60;
 
 const MIN_EVENING_DURATION_MIN = 120;
 const MAX_NIGHT_GAP_MIN = 45;
@@ -22,9 +22,9 @@ function isNightByItself(draft: SessionDraft): boolean {
   const startMinute = getStartMinuteOfDay(draft);
   const durationMin = getDurationMin(draft);
   return (
-    startMinute < NIGHT_END ||
-    startMinute + durationMin > NIGHT_START ||
-    (startMinute >= EVENING_START && durationMin >= MIN_EVENING_DURATION_MIN)
+    startMinute < NIGHT_END_MINUTE ||
+    startMinute + durationMin > NIGHT_START_MINUTE ||
+    (startMinute >= EVENING_START_MINUTE && durationMin >= MIN_EVENING_DURATION_MIN)
   );
 }
 
@@ -38,7 +38,10 @@ function isPartOfNight(
     getMinutesBetween(previousNight?.end ?? -Infinity, draft.start),
     getMinutesBetween(draft.end, nextNight?.start ?? Infinity),
   );
-  return (startMinute > EVENING_START || startMinute < MORNING_END) && gapMin <= MAX_NIGHT_GAP_MIN;
+  return (
+    (startMinute > EVENING_START_MINUTE || startMinute < MORNING_END_MINUTE) &&
+    gapMin <= MAX_NIGHT_GAP_MIN
+  );
 }
 
 /** Gives a kind to each draft that has none. `drafts` must ascend by `start` without overlaps. */

@@ -1,4 +1,5 @@
 import { MAX_SESSION_DURATION_MIN } from '@/app/domain/records';
+import { mergeSessionFields } from '@/app/domain/sessionConflicts';
 import { getMinutesBetween } from '@/app/domain/time';
 
 import type { SessionDraft } from './importedRecords';
@@ -16,16 +17,9 @@ interface MergeResult {
   rejectedRows: ImportRow[];
 }
 
-/** Ease describes the start and mood the end, so each comes from the row that has that edge. */
 function mergeDrafts(earlier: SessionDraft, later: SessionDraft): SessionDraft {
-  const [lastToEnd, firstToEnd] = later.end > earlier.end ? [later, earlier] : [earlier, later];
-  return {
-    ...earlier,
-    end: lastToEnd.end,
-    kind: later.kind === 'night' ? 'night' : (earlier.kind ?? later.kind),
-    ease: earlier.ease ?? later.ease,
-    mood: lastToEnd.mood ?? firstToEnd.mood,
-  };
+  const kind = later.kind === 'night' ? 'night' : (earlier.kind ?? later.kind);
+  return { ...earlier, ...mergeSessionFields(earlier, later), kind };
 }
 
 /** Joins rows that overlap. Rows that only touch stay separate. */

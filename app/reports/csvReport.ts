@@ -2,9 +2,15 @@ import { unparse } from 'papaparse';
 
 import { getSessionsStartingIn } from '@/app/domain/logQueries';
 import type { BabyLog, SleepSession } from '@/app/domain/records';
-import { type DayRange, getSearchPeriod, offsetDay } from '@/app/domain/summaries/dayRange';
-import { addMinutes, getMinutesBetween, getUtcOffsetMin, type Instant } from '@/app/domain/time';
-import { shiftSession } from '@/app/domain/travel';
+import { type DayRange, getSearchPeriod } from '@/app/domain/summaries/dayRange';
+import {
+  addMinutes,
+  getMinutesBetween,
+  getUtcOffsetMin,
+  type Instant,
+  offsetDay,
+} from '@/app/domain/time';
+import { getTravelOffsetMin, shiftSession } from '@/app/domain/travel';
 
 const HEADER = ['date', 'kind', 'start', 'end', 'duration_min', 'ease', 'mood'];
 
@@ -23,7 +29,7 @@ function formatTimestamp(instant: Instant, offsetMin: number): string {
 function createRow({ kind, start, end, ease, mood, utcOffsetMin }: SleepSession): unknown[] {
   // A session stores only the offset at its start. In the device's own time zone, the offset at its
   // end is known too, and differs after a clock change.
-  const travelOffsetMin = utcOffsetMin === getUtcOffsetMin(start) ? null : utcOffsetMin;
+  const travelOffsetMin = getTravelOffsetMin(start, utcOffsetMin);
   const formatInstant = (instant: Instant): string =>
     formatTimestamp(instant, travelOffsetMin ?? getUtcOffsetMin(instant));
 

@@ -1,9 +1,8 @@
 import { format } from 'date-fns/format';
 import { getDate } from 'date-fns/getDate';
 
-import { DAYS_PER_WEEK } from '@/app/domain/summaries/dayRange';
 import type { Trend } from '@/app/domain/summaries/trend';
-import type { Instant } from '@/app/domain/time';
+import { DAYS_PER_WEEK, type Instant } from '@/app/domain/time';
 
 import { formatDayAndMonth } from './formatSummary';
 

@@ -11,8 +11,8 @@ import { isWakeWindow } from '@/app/domain/suggestions/adaptiveModel';
 import { computeBedtimePattern, getBedtimeRange } from '@/app/domain/suggestions/bedtime';
 import { getGapsIn, type WakeGap } from '@/app/domain/suggestions/history';
 import type { SleepLog } from '@/app/domain/suggestions/memoizeByLog';
-import { NOON_MINUTE } from '@/app/domain/suggestions/timesOfDay';
 import { getMinuteOfDay } from '@/app/domain/time';
+import { NOON_MINUTE } from '@/app/domain/timesOfDay';
 import { shiftSession } from '@/app/domain/travel';
 
 /** The interval score's cost of each minute outside the range: 2 / 0.2, for an 80% range. */

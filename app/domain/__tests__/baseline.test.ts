@@ -1,6 +1,6 @@
 import { getBaseline, getTypicalDailySleep } from '../baseline';
 
-it.each([
+test.each([
   [0, 1, 45, 60],
   [2, 2, 60, 90],
   [3, 4, 75, 120],
@@ -14,7 +14,7 @@ it.each([
   expect(getBaseline(lastMonth)).toEqual({ lowMin, highMin });
 });
 
-it.each([
+test.each([
   [0, 3, 840, 1020],
   [4, 11, 720, 900],
   [12, 35, 660, 840],

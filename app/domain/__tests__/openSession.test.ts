@@ -4,22 +4,22 @@ import { getProposedEnd, isLongOpenNap, isOpenBeyondLimit } from '../openSession
 
 const openNap = buildSleepSession('13:00', null);
 
-it('reports a session as beyond the limit only after 16 h', () => {
+test('reports a session as beyond the limit only after 16 h', () => {
   expect(isOpenBeyondLimit(openNap, parseTime('2027-01-10 05:00:00'))).toBe(false);
   expect(isOpenBeyondLimit(openNap, parseTime('2027-01-10 05:00:01'))).toBe(true);
 });
 
-it('reports a nap as long only after 4 h', () => {
+test('reports a nap as long only after 4 h', () => {
   expect(isLongOpenNap(openNap, parseTime('17:00:00'))).toBe(false);
   expect(isLongOpenNap(openNap, parseTime('17:00:01'))).toBe(true);
 });
 
-it('never reports a night as a long nap', () => {
+test('never reports a night as a long nap', () => {
   expect(isLongOpenNap({ ...openNap, kind: 'night' }, parseTime('23:00'))).toBe(false);
 });
 
 describe('getProposedEnd', () => {
-  it('adds the median duration of recent sessions of the same kind', () => {
+  test('adds the median duration of recent sessions of the same kind', () => {
     const sessions = [
       buildSleepSession('2027-01-08 09:00', '2027-01-08 09:20'),
       buildSleepSession('2027-01-08 13:00', '2027-01-08 15:30'),
@@ -30,12 +30,12 @@ describe('getProposedEnd', () => {
     expect(getProposedEnd(sessions, openNap)).toBe(parseTime('13:50'));
   });
 
-  it('proposes nothing from sessions older than 14 days', () => {
+  test('proposes nothing from sessions older than 14 days', () => {
     const sessions = [buildSleepSession('2026-12-26 09:00', '2026-12-26 09:50'), openNap];
     expect(getProposedEnd(sessions, openNap)).toBeNull();
   });
 
-  it('proposes a whole second', () => {
+  test('proposes a whole second', () => {
     const sessions = [
       buildSleepSession('08:00', '08:50:00'),
       buildSleepSession('10:00', '10:50:01'),

@@ -8,7 +8,7 @@ function getStatus(sessions, time, baby = buildBaby()) {
   return getRestStatus(buildBabyLog({ baby, sessions }), parseTime(time));
 }
 
-it('has too short a history with no sessions', () => {
+test('has too short a history with no sessions', () => {
   expect(getStatus([], '12:00')).toEqual({
     type: 'shortHistory',
     totalMin: 0,
@@ -16,22 +16,22 @@ it('has too short a history with no sessions', () => {
   });
 });
 
-it('has too short a history until 24 h after the first start', () => {
+test('has too short a history until 24 h after the first start', () => {
   expect(getStatus(buildRegularDays(1), '08:59').type).toBe('shortHistory');
   expect(getStatus(buildRegularDays(1), '09:00').type).toBe('restingWell');
 });
 
-it('gives no verdict while a session is open beyond 16 h', () => {
+test('gives no verdict while a session is open beyond 16 h', () => {
   const sessions = [...buildRegularDays(2), buildSleepSession('13:00', null)];
   expect(getStatus(sessions, '2027-01-10 07:00').type).toBe('openBeyondLimit');
 });
 
-it('is resting well at the low end of the range, even with an unlogged gap', () => {
+test('is resting well at the low end of the range, even with an unlogged gap', () => {
   const sessions = buildRegularDays(2, { schedule: { naps: [], night: ['19:00', '07:00'] } });
   expect(getStatus(sessions, '08:00')).toMatchObject({ type: 'restingWell', totalMin: 720 });
 });
 
-it.each([
+test.each([
   ['between two sessions', '06:00'],
   ['at the start of the period', '08:00'],
   ['at the end of the period', '16:00'],
@@ -40,37 +40,37 @@ it.each([
   expect(getStatus(sessions, time).type).toBe('unloggedGap');
 });
 
-it('is below typical for a fully logged day under the range', () => {
+test('is below typical for a fully logged day under the range', () => {
   const schedule = { naps: [['13:00', '13:59']], night: ['20:00', '07:00'] };
   const status = getStatus(buildRegularDays(2, { schedule }), '08:00');
   expect(status).toMatchObject({ type: 'belowTypical', totalMin: 719 });
 });
 
-it('clips the oldest session to the period', () => {
+test('clips the oldest session to the period', () => {
   expect(getStatus(buildRegularDays(2), '09:45').totalMin).toBe(825);
 });
 
-it('includes the open session', () => {
+test('includes the open session', () => {
   const sessions = [...buildRegularDays(2), buildSleepSession('08:00', null)];
   expect(getStatus(sessions, '08:20').totalMin).toBe(890);
 });
 
-it('counts nothing for an open session that a fast clock started in the future', () => {
+test('counts nothing for an open session that a fast clock started in the future', () => {
   const sessions = [...buildRegularDays(2), buildSleepSession('08:05', null)];
   expect(getStatus(sessions, '08:00').totalMin).toBe(870);
 });
 
-it('counts overlapping sessions once', () => {
+test('counts overlapping sessions once', () => {
   const sessions = [buildSleepSession('19:50', '20:36'), buildSleepSession('20:35', '21:10')];
   expect(getStatus(sessions, '22:00').totalMin).toBe(80);
 });
 
-it('uses the adjusted age for the range', () => {
+test('uses the adjusted age for the range', () => {
   const baby = buildBaby({ premature: true, gestationalWeeks: 32 });
   expect(getStatus([], '12:00', baby).typicalRange).toEqual({ lowMin: 840, highMin: 1020 });
 });
 
-it.each([
+test.each([
   ['2024-10-27', 930],
   ['2025-03-30', 810],
 ])('totals elapsed time across the clock change on %s', (today, totalMin) => {

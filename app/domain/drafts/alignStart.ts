@@ -1,7 +1,6 @@
 import { getClosedSessionsOverlapping } from '../logQueries';
 import type { SleepSession } from '../records';
-import { truncateToMinute } from '../suggestions/window';
-import type { Instant } from '../time';
+import { type Instant, truncateToMinute } from '../time';
 
 /**
  * Pickers have no seconds, so a start of 10:00 would overlap a session that ended at 10:00:30.

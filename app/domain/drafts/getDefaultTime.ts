@@ -1,4 +1,3 @@
-import { NOON_MINUTE } from '../suggestions/timesOfDay';
 import {
   type CalendarDate,
   type Instant,
@@ -6,6 +5,7 @@ import {
   setMinuteOfDay,
   toCalendarDate,
 } from '../time';
+import { NOON_MINUTE } from '../timesOfDay';
 
 /** The time that a new record opens with: noon if `date` is before today, otherwise `now`. */
 export function getDefaultTime(date: CalendarDate | undefined, now: Instant): Instant {

@@ -6,7 +6,6 @@ import {
   HOUR_MS,
   type Instant,
 } from '../time';
-import { getTravelShiftMs } from '../travel';
 
 /** A time this close to the wrong side of its limit is read as a mistake, not as another day. */
 const MISTAKE_TOLERANCE_MS = 4 * HOUR_MS;
@@ -32,16 +31,4 @@ export function inferDateAfter(time: Instant, limit: Instant): Instant {
 /** Moves `time` to the date on which its time of day last precedes `limit`. */
 export function inferDateBefore(time: Instant, limit: Instant): Instant {
   return getNextTimeOfDay(addCalendarDays(limit + MISTAKE_TOLERANCE_MS, -1), getMinuteOfDay(time));
-}
-
-/** `utcOffsetMin` for a record that was logged in another time zone, otherwise null. */
-export function getTravelOffsetMin(instant: Instant, utcOffsetMin: number | null): number | null {
-  return getTravelShiftMs(instant, utcOffsetMin) === 0 ? null : utcOffsetMin;
-}
-
-/** The instant that is shown as `shifted` for a record with `travelOffsetMin`. */
-export function unshiftInstant(shifted: Instant, travelOffsetMin: number | null): Instant {
-  // The shift depends on the device's offset at the result, which a first pass estimates.
-  const estimate = shifted - getTravelShiftMs(shifted, travelOffsetMin);
-  return shifted - getTravelShiftMs(estimate, travelOffsetMin);
 }

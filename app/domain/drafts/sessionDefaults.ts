@@ -3,9 +3,15 @@ import { getDurationMin, type Interval } from '../intervals';
 import { getClosedSessionsOverlapping } from '../logQueries';
 import type { BabyLog, SleepKind } from '../records';
 import { estimateNapMin, getRecentNaps } from '../suggestions/napDuration';
-import { DEFAULT_NIGHT_END_MINUTE, DEFAULT_NIGHT_START_MINUTE } from '../suggestions/timesOfDay';
-import { truncateToMinute } from '../suggestions/window';
-import { addCalendarDays, addMinutes, getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
+import {
+  addCalendarDays,
+  addMinutes,
+  getMinuteOfDay,
+  type Instant,
+  setMinuteOfDay,
+  truncateToMinute,
+} from '../time';
+import { DEFAULT_NIGHT_END_MINUTE, DEFAULT_NIGHT_START_MINUTE } from '../timesOfDay';
 
 const DEFAULT_NAP_MIN = 45;
 const MIN_WHOLE_NIGHT_AGE_MONTHS = 3;

@@ -5,15 +5,8 @@ import {
   type SleepSession,
 } from '../records';
 import { addCalendarDays, addMinutes, getDayStart, type Instant } from '../time';
-import { getTravelShiftMs } from '../travel';
-import {
-  getTravelOffsetMin,
-  inferDateAfter,
-  inferDateBefore,
-  isUnchanged,
-  type PickedTime,
-  unshiftInstant,
-} from './pickedTime';
+import { getTravelOffsetMin, getTravelShiftMs, unshiftInstant } from '../travel';
+import { inferDateAfter, inferDateBefore, isUnchanged, type PickedTime } from './pickedTime';
 import { getDefaultInterval, inferSleepKind } from './sessionDefaults';
 import type { SessionFields, SessionTimes } from '../validation/validateSession';
 

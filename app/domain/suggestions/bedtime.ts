@@ -8,7 +8,7 @@ import { getGapsIn, getHistoryPeriod, getRecentSessions } from './history';
 import { memoizeByLog } from './memoizeByLog';
 import { getRecencyWeight } from './samples';
 import { computeHalfWidthMin, getClampBounds, STANDARD_HALF_LIFE_DAYS } from './standardModel';
-import { EVENING_START_MINUTE, NOON_MINUTE } from './timesOfDay';
+import { EVENING_START_MINUTE, NOON_MINUTE } from '../timesOfDay';
 import { getWeightedMean } from './weightedStatistics';
 import { FLOAT_TOLERANCE, roundRange } from './window';
 

@@ -1,4 +1,5 @@
 import type { ClosedSession } from '../records';
+import { roundToStep } from '../statistics';
 import { addMinutes, getDayStart, type Instant, MINUTE_MS } from '../time';
 import { isWakeWindow, MIN_ADAPTIVE_SAMPLE_COUNT, weighGaps } from './adaptiveModel';
 import { type BedtimePattern, computeBedtimePattern } from './bedtime';
@@ -31,8 +32,7 @@ export const computeDailyPattern = memoizeByLog((log, referenceTime): DailyPatte
 });
 
 export function roundToEstimateStep(instant: Instant): Instant {
-  const stepMs = ESTIMATE_STEP_MIN * MINUTE_MS;
-  return Math.round(instant / stepMs) * stepMs;
+  return roundToStep(instant, ESTIMATE_STEP_MIN * MINUTE_MS);
 }
 
 export function estimateNapStart(pattern: DailyPattern, wake: Instant): Instant {

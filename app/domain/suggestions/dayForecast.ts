@@ -13,7 +13,7 @@ import {
 } from './dailyPattern';
 import { getGuidanceState } from './guidanceState';
 import { getCurrentShiftMs } from './history';
-import { DEFAULT_NIGHT_START_MINUTE } from './timesOfDay';
+import { DEFAULT_NIGHT_START_MINUTE } from '../timesOfDay';
 import { createWindow, getWindowPhase } from './window';
 
 /** An estimated sleep, rounded to 5 minutes. A night has no `end`. */

@@ -3,7 +3,7 @@ import type { SleepKind } from '../records';
 import { addMinutes, getMinuteOfDay, type Instant } from '../time';
 import type { GuidanceState } from './guidanceState';
 import { MAX_GAP_MIN } from './history';
-import { EARLY_WAKE_MINUTE, LATEST_NIGHT_WAKE_MINUTE } from './timesOfDay';
+import { EARLY_WAKE_MINUTE, LATEST_NIGHT_WAKE_MINUTE } from '../timesOfDay';
 
 /** The window that is shown while the toggle is on `kind`. Start stores it on the new session. */
 export function getSuggestedWindow(state: GuidanceState, kind: SleepKind): Interval | null {

@@ -12,7 +12,7 @@ import {
   DEFAULT_NIGHT_END_MINUTE,
   DEFAULT_NIGHT_START_MINUTE,
   EVENING_START_MINUTE,
-} from './timesOfDay';
+} from '../timesOfDay';
 import { createWindow, getWindowPhase, type WindowPhase } from './window';
 
 /** The toggle defaults to night from this long before the bedtime window opens. */

@@ -1,6 +1,7 @@
 import type { DurationRange } from '../baseline';
 import { getDurationMin } from '../intervals';
 import type { ClosedSession, SleepSession } from '../records';
+import { roundToStep } from '../statistics';
 import type { Instant } from '../time';
 import { shiftSession } from '../travel';
 import { getCurrentShiftMs, getRecentSessions } from './history';
@@ -38,7 +39,7 @@ export function estimateNapMin(
   fraction: number,
 ): number {
   const durationMin = getWeightedQuantile(weighDurations(naps, start), fraction);
-  return Math.max(1, Math.round(durationMin / ESTIMATE_STEP_MIN)) * ESTIMATE_STEP_MIN;
+  return Math.max(ESTIMATE_STEP_MIN, roundToStep(durationMin, ESTIMATE_STEP_MIN));
 }
 
 /** The middle half of the naps at about the time of `start`. Null when there are too few. */

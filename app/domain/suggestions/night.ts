@@ -1,14 +1,22 @@
 import { getCoveredMin, mergeIntervals } from '../intervals';
 import { getSessionInterval, getSessionsStartingIn } from '../logQueries';
 import type { BabyLog, ClosedSession, Feed, SleepSession } from '../records';
-import { addCalendarDays, addMinutes, getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
+import {
+  addCalendarDays,
+  addMinutes,
+  getMinuteOfDay,
+  type Instant,
+  offsetDay,
+  setMinuteOfDay,
+} from '../time';
 import { getLastFeed } from './history';
 import {
   EVENING_START_MINUTE,
+  getNightDay,
   LATEST_NIGHT_WAKE_MINUTE,
   MORNING_START_MINUTE,
   NOON_MINUTE,
-} from './timesOfDay';
+} from '../timesOfDay';
 
 const MIN_NIGHT_WAKING_MIN = 45;
 
@@ -23,8 +31,7 @@ export interface NightProgress {
 
 /** Totals the night that `session` belongs to: the night sessions from one noon to the next. */
 export function getNightProgress(log: BabyLog, session: SleepSession, now: Instant): NightProgress {
-  const dayOffset = getMinuteOfDay(session.start) < NOON_MINUTE ? -1 : 0;
-  const noon = addCalendarDays(setMinuteOfDay(session.start, NOON_MINUTE), dayOffset);
+  const noon = setMinuteOfDay(getNightDay(session.start), NOON_MINUTE);
   const stretches = mergeIntervals(
     getSessionsStartingIn(log.sessions, { start: noon, end: addCalendarDays(noon, 1) })
       .filter(({ kind }) => kind === 'night')
@@ -41,12 +48,9 @@ export function getNightProgress(log: BabyLog, session: SleepSession, now: Insta
 /** When the night waking after `session` ends, or null when its end is not a night waking. */
 export function getNightWakingEnd({ kind, end: wake }: ClosedSession): Instant | null {
   const wakeMinute = getMinuteOfDay(wake);
-  const isEveningWake = wakeMinute >= EVENING_START_MINUTE;
-  if (kind !== 'night' || (!isEveningWake && wakeMinute > LATEST_NIGHT_WAKE_MINUTE)) return null;
+  const isDaytimeWake = wakeMinute > LATEST_NIGHT_WAKE_MINUTE && wakeMinute < EVENING_START_MINUTE;
+  if (kind !== 'night' || isDaytimeWake) return null;
 
-  const morning = addCalendarDays(
-    setMinuteOfDay(wake, MORNING_START_MINUTE),
-    isEveningWake ? 1 : 0,
-  );
+  const morning = setMinuteOfDay(offsetDay(getNightDay(wake), 1), MORNING_START_MINUTE);
   return Math.max(morning, addMinutes(wake, MIN_NIGHT_WAKING_MIN));
 }

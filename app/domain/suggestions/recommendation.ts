@@ -2,15 +2,15 @@ import { getAdjustedAge } from '../age';
 import { type DurationRange, getBaseline, getMidpointMin, getWidthMin } from '../baseline';
 import type { RecommendationModel } from '../records';
 import { getMedian } from '../statistics';
-import { getMinuteOfDay, type Instant, setMinuteOfDay } from '../time';
+import { getMinuteOfDay, type Instant, setMinuteOfDay, truncateToMinute } from '../time';
 import { shiftSession } from '../travel';
 import { computeAdaptiveRange, isWakeWindow } from './adaptiveModel';
 import { getCurrentShiftMs, getRecentlyEndedSession } from './history';
 import { memoizeByLog, type SleepLog } from './memoizeByLog';
 import { getNapSamples } from './samples';
 import { computeUnclampedRange, getClampBounds, shiftIntoBounds } from './standardModel';
-import { MORNING_START_MINUTE } from './timesOfDay';
-import { createWindow, roundRange, truncateToMinute } from './window';
+import { MORNING_START_MINUTE } from '../timesOfDay';
+import { createWindow, roundRange } from './window';
 
 export interface WakeWindowEstimate {
   /** The model that gave `range`: `standard` while `adaptive` has too few samples. */

@@ -1,7 +1,6 @@
-import { getMinuteOfDay, type Instant } from '../time';
+import { getMinuteOfDay, type Instant, MINUTES_PER_DAY } from '../time';
 import { getRecencyWeight } from './samples';
 
-const DAY_MIN = 24 * 60;
 const HALF_LIFE_DAYS = 14;
 
 /** The standard deviation of the Gaussian weight on the time of day. */
@@ -13,7 +12,7 @@ const BACKGROUND_WEIGHT = 0.01;
 /** The difference between two wall-clock times, the shorter way round the clock. */
 export function getTimeOfDayDistanceMin(first: Instant, second: Instant): number {
   const differenceMin = Math.abs(getMinuteOfDay(first) - getMinuteOfDay(second));
-  return Math.min(differenceMin, DAY_MIN - differenceMin);
+  return Math.min(differenceMin, MINUTES_PER_DAY - differenceMin);
 }
 
 /** Weighs an event at `pastTime` by how recent it is and how near to `time` in the day. */

@@ -1,6 +1,6 @@
 import type { DurationRange } from '../baseline';
 import type { Interval } from '../intervals';
-import { addMinutes, type Instant, MINUTE_MS } from '../time';
+import { addMinutes, type Instant, truncateToMinute } from '../time';
 
 /** Absorbs floating-point error, so that a computed 72.49999999999999 rounds like 72.5. */
 export const FLOAT_TOLERANCE = 1e-9;
@@ -13,10 +13,6 @@ export function roundRange({ lowMin, highMin }: DurationRange): DurationRange {
     lowMin: Math.round(lowMin + FLOAT_TOLERANCE),
     highMin: Math.round(highMin + FLOAT_TOLERANCE),
   };
-}
-
-export function truncateToMinute(instant: Instant): Instant {
-  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
 /** `range` after `wake`, without seconds, so the window opens when the clock shows its start. */

@@ -2,10 +2,9 @@ import type { Interval } from '../intervals';
 import { getSessionInterval } from '../logQueries';
 import { isOpenBeyondLimit } from '../openSession';
 import type { SleepSession } from '../records';
-import { NOON_MINUTE } from '../suggestions/timesOfDay';
-import { getDayStart, getMinuteOfDay, getMinutesBetween, type Instant } from '../time';
+import { getDayStart, getMinutesBetween, type Instant } from '../time';
+import { getNightDay } from '../timesOfDay';
 import { getTravelShiftMs, shiftSession } from '../travel';
-import { offsetDay } from './dayRange';
 
 /** A session with the day that it counts towards. An open session's `end` is the current time. */
 export interface DatedSession extends Interval {
@@ -24,8 +23,7 @@ export interface DatedSession extends Interval {
 /** A nap belongs to its start date, and a night that starts before 12:00 to the previous date. */
 export function getSessionDay(session: SleepSession): Instant {
   const { kind, start } = shiftSession(session);
-  const continuesNight = kind === 'night' && getMinuteOfDay(start) < NOON_MINUTE;
-  return continuesNight ? offsetDay(start, -1) : getDayStart(start);
+  return kind === 'night' ? getNightDay(start) : getDayStart(start);
 }
 
 /** `sessions` must ascend by `start`. One that is open beyond 16 hours has no known length and is dropped. */

@@ -1,10 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Interval } from '../intervals';
-import { addCalendarDays, DAY_MS, getDayStart, getMinuteOfDay, type Instant } from '../time';
-
-export const DAYS_PER_WEEK = 7;
-export const MINUTES_PER_DAY = 24 * 60;
+import {
+  DAY_MS,
+  getDayStart,
+  getMinuteOfDay,
+  type Instant,
+  MINUTES_PER_DAY,
+  offsetDay,
+} from '../time';
 
 /** Covers a travel shift of 26 hours, a night's hours after midnight, and the adjacent sessions. */
 const SEARCH_MARGIN_MS = 3 * DAY_MS;
@@ -13,11 +17,6 @@ const SEARCH_MARGIN_MS = 3 * DAY_MS;
 export interface DayRange {
   firstDay: Instant;
   lastDay: Instant;
-}
-
-/** The start of the day that lies `dayCount` days after the day of `instant`. */
-export function offsetDay(instant: Instant, dayCount: number): Instant {
-  return getDayStart(addCalendarDays(instant, dayCount));
 }
 
 /** The `dayCount` days that end on the day of `instant`. */

@@ -1,14 +1,9 @@
 import { getChronologicalAge } from '../age';
 import type { Baby } from '../records';
-import { MAX_GAP_MIN } from '../suggestions/history';
-import {
-  DEFAULT_NIGHT_START_MINUTE,
-  EARLY_WAKE_MINUTE,
-  MORNING_START_MINUTE,
-} from '../suggestions/timesOfDay';
-import { addMinutes, getMinutesBetween, type Instant, setMinuteOfDay } from '../time';
 import type { DatedSession } from './datedSessions';
-import { offsetDay } from './dayRange';
+import { MAX_GAP_MIN } from '../suggestions/history';
+import { addMinutes, getMinutesBetween, type Instant, offsetDay, setMinuteOfDay } from '../time';
+import { DEFAULT_NIGHT_START_MINUTE, EARLY_WAKE_MINUTE, MORNING_START_MINUTE } from '../timesOfDay';
 
 /** From this age a child can be awake for over 8 hours, so a long gap is not read as unlogged sleep. */
 const NAPLESS_AGE_MONTHS = 24;

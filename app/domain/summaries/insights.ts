@@ -1,6 +1,6 @@
 import type { BabyLog } from '../records';
-import type { Instant } from '../time';
-import { DAYS_PER_WEEK, getDaysEndingOn } from './dayRange';
+import { DAYS_PER_WEEK, type Instant } from '../time';
+import { getDaysEndingOn } from './dayRange';
 import { summarizeDays } from './daySummary';
 import { computeObservations, type Observation } from './observations';
 import { type PeriodSummary, summarizePeriod } from './periodSummary';

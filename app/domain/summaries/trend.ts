@@ -2,8 +2,7 @@ import { getAdjustedAge } from '../age';
 import { type DurationRange, getTypicalDailySleep } from '../baseline';
 import type { Baby } from '../records';
 import { getMean } from '../statistics';
-import { parseCalendarDate } from '../time';
-import { DAYS_PER_WEEK } from './dayRange';
+import { DAYS_PER_WEEK, parseCalendarDate } from '../time';
 import type { DaySummary } from './daySummary';
 import { type PeriodSummary, splitIntoPeriods } from './periodSummary';
 

@@ -1,4 +1,4 @@
-import { getMedian } from '../statistics';
+import { getMedian, roundToStep } from '../statistics';
 import { type Instant, setMinuteOfDay } from '../time';
 import { getWallClockMinute } from './dayRange';
 import type { NightSummary } from './daySummary';
@@ -33,5 +33,5 @@ export function getUsualTime(
 
   const agreeing = minutes.filter((minute) => Math.abs(minute - median) <= MAX_DEVIATION_MIN);
   if (agreeing.length / nights.length < MIN_AGREEING_SHARE) return null;
-  return createTimeOfDay(Math.round(median / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN);
+  return createTimeOfDay(roundToStep(median, ROUNDING_STEP_MIN));
 }

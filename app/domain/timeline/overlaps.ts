@@ -1,3 +1,4 @@
+import { compareByStart } from '../intervals';
 import { type ClosedSession, isClosedSession } from '../records';
 import { mergeSessionFields } from '../sessionConflicts';
 import type { TimelineDay } from './timelineDay';
@@ -12,7 +13,7 @@ export interface SessionOverlap {
 export function findOverlaps(days: readonly TimelineDay[]): SessionOverlap[] {
   const sessions = [...new Set(days.flatMap(({ blocks }) => blocks.map(({ session }) => session)))]
     .filter(isClosedSession)
-    .sort((first, second) => first.start - second.start);
+    .sort(compareByStart);
 
   const overlaps: SessionOverlap[] = [];
   let lastEnding: ClosedSession | null = null;
@@ -27,6 +28,5 @@ export function findOverlaps(days: readonly TimelineDay[]): SessionOverlap[] {
 
 /** The session that merging would leave. It may be longer than a session can be. */
 export function getMergedSession({ earlier, later }: SessionOverlap): ClosedSession {
-  const fields = mergeSessionFields(earlier, later);
-  return { ...earlier, ...fields, end: fields.end ?? earlier.end };
+  return { ...earlier, ...mergeSessionFields(earlier, later) };
 }

@@ -1,11 +1,9 @@
-import { clipIntervals, getCoveredMin, type Interval } from '../intervals';
+import { clipIntervals, compareByStart, getCoveredMin, type Interval } from '../intervals';
 import { getFeedsIn, getSessionInterval, getSessionsStartingIn } from '../logQueries';
 import { type BabyLog, type Feed, MAX_SESSION_DURATION_MIN, type SleepSession } from '../records';
-import { addCalendarDays, addMinutes, getDayStart, type Instant } from '../time';
+import { getSearchPeriod } from '../summaries/dayRange';
+import { addMinutes, getDayStart, type Instant, offsetDay } from '../time';
 import { getTravelShiftMs, shiftFeed, shiftSession } from '../travel';
-
-/** The difference between UTC+14 and UTC−12. */
-const MAX_TRAVEL_SHIFT_MIN = 26 * 60;
 
 /** The part of a session that lies in one day. `start` and `end` include `shiftMs`. */
 export interface TimelineBlock extends Interval {
@@ -47,7 +45,7 @@ function getSleepMin(blocks: readonly TimelineBlock[]): number {
   return getCoveredMin(
     blocks
       .map(({ start, end, shiftMs }) => ({ start: start - shiftMs, end: end - shiftMs }))
-      .sort((first, second) => first.start - second.start),
+      .sort(compareByStart),
   );
 }
 
@@ -63,11 +61,8 @@ export function hasRecords({ blocks, feeds }: TimelineDay): boolean {
 /** The calendar day that contains `instant`. */
 export function computeTimelineDay(log: BabyLog, instant: Instant, now: Instant): TimelineDay {
   const start = getDayStart(instant);
-  const period = { start, end: getDayStart(addCalendarDays(start, 1)) };
-  const searchPeriod = {
-    start: addMinutes(period.start, -MAX_TRAVEL_SHIFT_MIN - MAX_SESSION_DURATION_MIN),
-    end: addMinutes(period.end, MAX_TRAVEL_SHIFT_MIN),
-  };
+  const period = { start, end: offsetDay(start, 1) };
+  const searchPeriod = getSearchPeriod({ firstDay: start, lastDay: start });
   const sessions = getSessionsStartingIn(log.sessions, searchPeriod);
   const blocks = clipIntervals(
     sessions.map((session) => createBlock(session, now)),

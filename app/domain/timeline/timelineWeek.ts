@@ -4,17 +4,12 @@ import type { Interval } from '../intervals';
 import type { BabyLog } from '../records';
 import { getSuggestedWindow } from '../suggestions/guidanceQueries';
 import { getGuidanceState } from '../suggestions/guidanceState';
-import { addCalendarDays, getDayStart, type Instant } from '../time';
+import { type DayRange, getDaysEndingOn, listDays } from '../summaries/dayRange';
+import { DAYS_PER_WEEK, getDayStart, type Instant, offsetDay } from '../time';
 import { shiftFeed, shiftSession } from '../travel';
 import { computeTimelineDay, hasRecords, type TimelineDay } from './timelineDay';
 
-const DAYS_PER_WEEK = 7;
-
-export interface TimelineWeek {
-  /** An instant on the earliest day. */
-  firstDay: Instant;
-  /** An instant on the latest day. */
-  lastDay: Instant;
+export interface TimelineWeek extends DayRange {
   /** Latest first. */
   days: TimelineDay[];
 }
@@ -22,7 +17,7 @@ export interface TimelineWeek {
 /** Today, or tomorrow if a record that was logged further east already falls on it. */
 export function getLatestDay(log: BabyLog, now: Instant): Instant {
   const today = getDayStart(now);
-  const tomorrow = addCalendarDays(today, 1);
+  const tomorrow = offsetDay(today, 1);
   return hasRecords(computeTimelineDay(log, tomorrow, now)) ? tomorrow : today;
 }
 
@@ -42,12 +37,10 @@ export function getWeekIndex(log: BabyLog, day: Instant, now: Instant): number {
 
 /** Seven days. A `weekIndex` of 0 gives the latest ones, 1 the seven before them, and so on. */
 export function computeTimelineWeek(log: BabyLog, weekIndex: number, now: Instant): TimelineWeek {
-  const lastDay = addCalendarDays(getLatestDay(log, now), -weekIndex * DAYS_PER_WEEK);
-  const firstDay = addCalendarDays(lastDay, 1 - DAYS_PER_WEEK);
-  const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    computeTimelineDay(log, addCalendarDays(lastDay, -index), now),
-  );
-  return { firstDay, lastDay, days };
+  const lastDay = offsetDay(getLatestDay(log, now), -weekIndex * DAYS_PER_WEEK);
+  const range = getDaysEndingOn(lastDay, DAYS_PER_WEEK);
+  const days = listDays(range).map((day) => computeTimelineDay(log, day, now));
+  return { ...range, days: days.reverse() };
 }
 
 /** The window that Home shows at `now`. No session has stored it yet. */

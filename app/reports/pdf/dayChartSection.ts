@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 
 import { clipIntervals } from '@/app/domain/intervals';
-import { getWallClockMinute, MINUTES_PER_DAY } from '@/app/domain/summaries/dayRange';
+import { getWallClockMinute } from '@/app/domain/summaries/dayRange';
 import type { DaySummary } from '@/app/domain/summaries/daySummary';
 import { createTimeOfDay } from '@/app/domain/summaries/usualTime';
+import { MINUTES_PER_DAY } from '@/app/domain/time';
 import { formatWeekdayDate } from '@/app/text/formatSummary';
 import type { ClockFormat } from '@/app/text/formatTime';
 

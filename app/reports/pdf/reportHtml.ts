@@ -1,8 +1,9 @@
 import type { BabyLog } from '@/app/domain/records';
-import { type DayRange, DAYS_PER_WEEK, offsetDay } from '@/app/domain/summaries/dayRange';
+import type { DayRange } from '@/app/domain/summaries/dayRange';
 import { type DaySummary, summarizeDays } from '@/app/domain/summaries/daySummary';
 import { splitIntoPeriods, summarizePeriod } from '@/app/domain/summaries/periodSummary';
 import { computeTrend } from '@/app/domain/summaries/trend';
+import { DAYS_PER_WEEK, offsetDay } from '@/app/domain/time';
 import { formatDayRangeWithYear } from '@/app/text/formatSummary';
 
 import { trimToHistory } from '../reportRange';

@@ -1,14 +1,8 @@
 import { type AmountUnit, convertFromMl, convertToMl } from '@/app/domain/amounts';
-import {
-  getTravelOffsetMin,
-  inferDateBefore,
-  isUnchanged,
-  type PickedTime,
-  unshiftInstant,
-} from '@/app/domain/drafts/pickedTime';
+import { inferDateBefore, isUnchanged, type PickedTime } from '@/app/domain/drafts/pickedTime';
 import type { Feed, FeedType } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
-import { getTravelShiftMs } from '@/app/domain/travel';
+import { getTravelOffsetMin, getTravelShiftMs, unshiftInstant } from '@/app/domain/travel';
 import type { FeedFields } from '@/app/domain/validation/validateFeed';
 import { parseDecimal } from '@/app/import/cells/parseDecimal';
 

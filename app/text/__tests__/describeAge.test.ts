@@ -2,7 +2,7 @@ import { buildBaby, parseTime } from '@/test/builders';
 
 import { describeAge } from '../describeAge';
 
-it.each([
+test.each([
   ['2027-01-09', 'Born today'],
   ['2027-01-08', '1 day'],
   ['2026-12-27', '13 days'],
@@ -16,7 +16,7 @@ it.each([
   expect(describeAge(buildBaby({ birthDate }), parseTime('12:00'))).toBe(expected);
 });
 
-it('says when the age is adjusted', () => {
+test('says when the age is adjusted', () => {
   const baby = buildBaby({ birthDate: '2026-10-09', premature: true, gestationalWeeks: 32 });
   expect(describeAge(baby, parseTime('12:00'))).toBe('5 weeks adjusted');
 });

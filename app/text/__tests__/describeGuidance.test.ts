@@ -18,7 +18,7 @@ function getLines(time, sessions, { feeds = [], kind, clockFormat = '24h' } = {}
 const morningNap = buildSleepSession('09:00', '10:00');
 const firstStretch = buildSleepSession('2027-01-08 19:30', '01:15', { kind: 'night' });
 
-it('gives the range as a duration when nothing is logged', () => {
+test('gives the range as a duration when nothing is logged', () => {
   expect(getLines('12:00', [])).toEqual([
     'Awake',
     'Next nap',
@@ -28,7 +28,7 @@ it('gives the range as a duration when nothing is logged', () => {
   ]);
 });
 
-it('describes an upcoming nap window', () => {
+test('describes an upcoming nap window', () => {
   expect(getLines('11:06:30', buildNapsWithGaps(Array(9).fill(90), '10:00'))).toEqual([
     'Awake for 1 h 6 m',
     'Next nap',
@@ -38,22 +38,22 @@ it('describes an upcoming nap window', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['11:30', 'Open now'],
   ['16:00', 'Window has passed'],
 ])('describes the window at %s as "%s"', (time, hint) => {
   expect(getLines(time, [morningNap])).toContain(hint);
 });
 
-it('follows the 12-hour clock', () => {
+test('follows the 12-hour clock', () => {
   expect(getLines('10:30', [morningNap], { clockFormat: '12h' })).toContain('11:15 am – 12:00 pm');
 });
 
-it('does not call the next sleep a nap while the toggle is on night', () => {
+test('does not call the next sleep a nap while the toggle is on night', () => {
   expect(getLines('19:10', [buildSleepSession('17:30', '18:00')])).toContain('Next sleep');
 });
 
-it('describes a bedtime window', () => {
+test('describes a bedtime window', () => {
   const sessions = [...buildRegularDays(3), buildSleepSession('17:00', '17:30')];
   expect(getLines('18:00', sessions)).toEqual([
     'Awake for 30 min',
@@ -64,7 +64,7 @@ it('describes a bedtime window', () => {
   ]);
 });
 
-it('describes a running nap', () => {
+test('describes a running nap', () => {
   expect(getLines('13:47', [buildSleepSession('13:05', null)])).toEqual([
     'Asleep since 13:05',
     'Nap so far',
@@ -74,7 +74,7 @@ it('describes a running nap', () => {
   ]);
 });
 
-it.each([
+test.each([
   [['09:40', '09:52', '10:11'], 'Naps at this time usually last 40–70 min'],
   [['09:49', '09:50', '09:52'], 'Naps at this time last about 50 min'],
 ])('describes naps from 09:00 to %j as "%s"', (ends, hint) => {
@@ -84,7 +84,7 @@ it.each([
   expect(getLines('09:10', [...naps, buildSleepSession('09:00', null)])).toContain(hint);
 });
 
-it('describes a running night', () => {
+test('describes a running night', () => {
   const sessions = [firstStretch, buildSleepSession('01:40', null, { kind: 'night' })];
   const feeds = [buildFeed('01:20', { type: 'breastLeft' })];
   expect(getLines('03:12', sessions, { feeds })).toEqual([
@@ -96,7 +96,7 @@ it('describes a running night', () => {
   ]);
 });
 
-it('shows no window in a night waking', () => {
+test('shows no window in a night waking', () => {
   expect(getLines('01:25', [firstStretch])).toEqual([
     'Awake for 10 min',
     'Tonight so far',
@@ -106,14 +106,14 @@ it('shows no window in a night waking', () => {
   ]);
 });
 
-it('shows the nap window in a night waking when the toggle is on nap', () => {
+test('shows the nap window in a night waking when the toggle is on nap', () => {
   expect(getLines('01:25', [firstStretch], { kind: 'nap' })).toContain('02:30 – 03:15');
 });
 
-it('shows no negative time for a start from a fast clock', () => {
+test('shows no negative time for a start from a fast clock', () => {
   expect(getLines('13:00', [buildSleepSession('13:05', null)])).toContain('0 min');
 });
 
-it('shows no negative time for a wake from a fast clock', () => {
+test('shows no negative time for a wake from a fast clock', () => {
   expect(getLines('09:55', [morningNap])).toContain('Awake for 0 min');
 });

@@ -2,7 +2,7 @@ import { describeRestStatus } from '../describeRestStatus';
 
 const FIGURES = { totalMin: 800, typicalRange: { lowMin: 720, highMin: 900 } };
 
-it.each([
+test.each([
   ['restingWell', 'Resting well'],
   ['belowTypical', 'A bit less than typical'],
   ['shortHistory', 'Not enough data'],
@@ -12,7 +12,7 @@ it.each([
   expect(describeRestStatus({ type, ...FIGURES }).label).toBe(label);
 });
 
-it('formats the total and the typical range', () => {
+test('formats the total and the typical range', () => {
   expect(describeRestStatus({ type: 'restingWell', ...FIGURES })).toMatchObject({
     total: '13 h 20 m',
     typicalRange: '12–15 h',

@@ -18,7 +18,7 @@ function runCommand(...args) {
   return spawnSync('npm', ['run', '-s', 'backtest', '--', ...args], { encoding: 'utf8' });
 }
 
-it('prints the figures for a file as JSON', () => {
+test('prints the figures for a file as JSON', () => {
   const { stdout } = runCommand('--birth-date', '2024-09-01', path);
   expect(JSON.parse(stdout)).toMatchObject({
     napCount: 1,
@@ -26,7 +26,7 @@ it('prints the figures for a file as JSON', () => {
   });
 });
 
-it('fails for a birth date that does not exist', () => {
+test('fails for a birth date that does not exist', () => {
   expect(runCommand('--birth-date', '2024-02-30', path)).toMatchObject({
     status: 1,
     stderr: '--birth-date must be a date as YYYY-MM-DD, got 2024-02-30\n',

@@ -5,11 +5,11 @@ import { runBacktest } from '../runBacktest';
 
 const backtestSessions = (sessions) => runBacktest(buildBabyLog({ sessions }));
 
-it('scores naps that follow a gap of 20 to 480 min', () => {
+test('scores naps that follow a gap of 20 to 480 min', () => {
   expect(backtestSessions(buildNapsWithGaps([19, 20, 480, 481], '22:00')).napCount).toBe(2);
 });
 
-it('covers both edges and charges 10 for each minute outside', () => {
+test('covers both edges and charges 10 for each minute outside', () => {
   expect(backtestSessions(buildNapsWithGaps([75, 120, 135], '18:00')).baseline).toEqual({
     meanAbsoluteErrorMin: 27.5,
     coverage: 0.667,
@@ -18,12 +18,12 @@ it('covers both edges and charges 10 for each minute outside', () => {
   });
 });
 
-it('does not let a nap inform its own range', () => {
+test('does not let a nap inform its own range', () => {
   const { standard } = backtestSessions(buildNapsWithGaps([200], '18:00'));
   expect(standard.meanAbsoluteErrorMin).toBe(102.5);
 });
 
-it('scores bedtime from the fourth evening on', () => {
+test('scores bedtime from the fourth evening on', () => {
   expect(backtestSessions(buildRegularDays(5)).bedtime).toEqual({
     eveningCount: 2,
     meanAbsoluteErrorMin: 0,
@@ -35,12 +35,12 @@ it('scores bedtime from the fourth evening on', () => {
   });
 });
 
-it('counts a bedtime window that a nap follows as a wrong call', () => {
+test('counts a bedtime window that a nap follows as a wrong call', () => {
   const lateNaps = [buildSleepSession('16:00', '16:30'), buildSleepSession('18:00', '18:20')];
   const { bedtime } = backtestSessions([...buildRegularDays(5), ...lateNaps]);
   expect(bedtime).toMatchObject({ callCount: 5, callAccuracy: 0.8 });
 });
 
-it('gives null figures for an empty log', () => {
+test('gives null figures for an empty log', () => {
   expect(backtestSessions([])).toMatchObject({ napCount: 0, adaptive: { coverage: null } });
 });

@@ -8,7 +8,7 @@ function getAccuracy(dayCount) {
   return computeRecentAccuracy(log, parseTime('08:00'));
 }
 
-it('gives the share of the last 14 days of naps inside each model’s range', () => {
+test('gives the share of the last 14 days of naps inside each model’s range', () => {
   // At 3–4 months the standard range ends by 156 min, before each day's 180 min gap does.
   expect(getAccuracy(28)).toMatchObject({
     napCount: 42,
@@ -16,6 +16,6 @@ it('gives the share of the last 14 days of naps inside each model’s range', ()
   });
 });
 
-it('gives no coverage from fewer than ten naps', () => {
+test('gives no coverage from fewer than ten naps', () => {
   expect(getAccuracy(3)).toEqual({ napCount: 8, byModel: null });
 });

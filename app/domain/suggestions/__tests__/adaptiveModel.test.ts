@@ -19,7 +19,7 @@ describe.each([
   [6, '2026-07-01'],
   [11, '2026-02-01'],
 ])('after a regular week at %i months', (_ageMonths, birthDate) => {
-  it.each(REGULAR_GAPS)('holds the gap from %s, %i min, in a 30 min range', (wake, gapMin) => {
+  test.each(REGULAR_GAPS)('holds the gap from %s, %i min, in a 30 min range', (wake, gapMin) => {
     const { range } = estimateAdaptive(buildRegularDays(7), wake, birthDate);
     expect(range.highMin - range.lowMin).toBe(30);
     expect(range.lowMin).toBeLessThanOrEqual(gapMin);
@@ -27,7 +27,7 @@ describe.each([
   });
 });
 
-it.each([4, 6, 7])(
+test.each([4, 6, 7])(
   'widens no range when any one nap of %i regular days is unlogged',
   (dayCount) => {
     const sessions = buildRegularDays(dayCount);
@@ -41,7 +41,7 @@ it.each([4, 6, 7])(
   },
 );
 
-it('gives the standard result from four samples', () => {
+test('gives the standard result from four samples', () => {
   const log = { baby: buildBaby(), sessions: buildNapsWithGaps([90, 90, 90, 90], '16:00') };
   expect(estimateWakeWindow(log, parseTime('16:00'), 'adaptive')).toMatchObject({
     model: 'standard',
@@ -49,7 +49,7 @@ it('gives the standard result from four samples', () => {
   });
 });
 
-it('leaves out gaps under 20 min', () => {
+test('leaves out gaps under 20 min', () => {
   const sessions = buildNapsWithGaps([90, 5, 90, 19, 90, 10, 90, 90], '16:00');
   expect(estimateAdaptive(sessions, '16:00')).toMatchObject({
     model: 'adaptive',
@@ -58,13 +58,13 @@ it('leaves out gaps under 20 min', () => {
   });
 });
 
-it('follows a baby outside the bounds for their age', () => {
+test('follows a baby outside the bounds for their age', () => {
   const sessions = buildNapsWithGaps(Array(20).fill(100), '16:00');
   const { range } = estimateAdaptive(sessions, '16:00', '2026-12-01');
   expect(range).toEqual({ lowMin: 83, highMin: 113 });
 });
 
-it('narrows to the gaps that ended in an easy onset', () => {
+test('narrows to the gaps that ended in an easy onset', () => {
   const buildMornings = (lateEase) =>
     ['02', '03', '04', '05', '06', '07', '08'].flatMap((day, index) => {
       const [start, ease] = index < 2 ? ['10:00', lateEase] : ['09:00', 'easy'];
@@ -77,6 +77,6 @@ it('narrows to the gaps that ended in an easy onset', () => {
   expect(estimateAdaptive(buildMornings('hard'), '07:00').halfWidthMin).toBe(15);
 });
 
-it('draws on the whole day for a wake at an unusual time', () => {
+test('draws on the whole day for a wake at an unusual time', () => {
   expect(estimateAdaptive(buildRegularDays(7), '22:00').halfWidthMin).toBe(45);
 });

@@ -22,7 +22,7 @@ describe('the bedtime pattern', () => {
     ...buildEvening('2027-01-05', '19:00'),
   ];
 
-  it('weighs recent evenings more, and takes the median gap', () => {
+  test('weighs recent evenings more, and takes the median gap', () => {
     expect(getPattern([...twoEvenings, ...buildEvening('2027-01-08', '19:35')])).toMatchObject({
       meanBedtimeMinuteOfDay: expect.closeTo(19 * 60 + 20, 0),
       halfWidthMin: expect.closeTo(26, 0),
@@ -30,21 +30,21 @@ describe('the bedtime pattern', () => {
     });
   });
 
-  it('needs three evenings', () => {
+  test('needs three evenings', () => {
     expect(getPattern(twoEvenings)).toBeNull();
   });
 
-  it('leaves out a night that starts before 17:00', () => {
+  test('leaves out a night that starts before 17:00', () => {
     expect(getPattern([...twoEvenings, ...buildEvening('2027-01-08', '16:59')])).toBeNull();
   });
 
-  it('leaves out a night that starts over 480 min after a nap', () => {
+  test('leaves out a night that starts over 480 min after a nap', () => {
     expect(
       getPattern([...twoEvenings, ...buildEvening('2027-01-08', '19:01', '11:00')]),
     ).toBeNull();
   });
 
-  it('takes only the first night start of an evening', () => {
+  test('takes only the first night start of an evening', () => {
     const sessions = [
       ...twoEvenings,
       buildSleepSession('2027-01-05 21:30', '2027-01-05 22:00'),
@@ -57,7 +57,7 @@ describe('the bedtime pattern', () => {
 describe('bedtimeWindow', () => {
   const buildDaysUntil = (napEnd) => [...buildRegularDays(3), buildSleepSession('15:00', napEnd)];
 
-  it('centres between the usual gap and the mean bedtime', () => {
+  test('centres between the usual gap and the mean bedtime', () => {
     expect(getStateAt('17:20', buildDaysUntil('17:10'))).toMatchObject({
       type: 'bedtimeWindow',
       window: parseInterval('19:10', '19:30'),
@@ -66,23 +66,23 @@ describe('bedtimeWindow', () => {
     });
   });
 
-  it('is next once the usual gap ends within 90 min of the mean bedtime', () => {
+  test('is next once the usual gap ends within 90 min of the mean bedtime', () => {
     expect(getStateAt('16:10', buildDaysUntil('15:59')).type).toBe('napWindow');
     expect(getStateAt('16:10', buildDaysUntil('16:00')).type).toBe('bedtimeWindow');
   });
 
-  it('shifts later after a late nap, keeping its width', () => {
+  test('shifts later after a late nap, keeping its width', () => {
     expect(getStateAt('20:10', buildDaysUntil('20:00')).window).toEqual(
       parseInterval('20:53', '21:13'),
     );
   });
 
-  it('needs an adjusted age of 3 months', () => {
+  test('needs an adjusted age of 3 months', () => {
     const baby = { premature: true, gestationalWeeks: 32 };
     expect(getStateAt('17:40', buildDaysUntil('17:30'), baby).type).toBe('napWindow');
   });
 
-  it.each([
+  test.each([
     ['11:59', 'napWindow'],
     ['12:00', 'bedtimeWindow'],
   ])('follows the only nap of the day, ending at %s, with %s', (napEnd, type) => {
@@ -91,7 +91,7 @@ describe('bedtimeWindow', () => {
     expect(getStateAt('12:10', sessions).type).toBe(type);
   });
 
-  it.each([
+  test.each([
     ['19:30', '16:40', 'nap'],
     ['19:30', '18:04', 'nap'],
     ['19:30', '18:05', 'night'],
@@ -107,7 +107,7 @@ describe('bedtimeWindow', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['Europe/Berlin', '2027-03-28', '2026-11-01'],
     ['Europe/Berlin', '2027-10-31', '2027-06-01'],
     ['America/Los_Angeles', '2027-03-14', '2026-11-01'],

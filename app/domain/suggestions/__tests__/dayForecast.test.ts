@@ -13,7 +13,7 @@ function getForecast(time, todaySessions = [], { dayCount = 7, birthDate = '2026
 const buildNapEntry = (start, end) => ({ kind: 'nap', ...parseInterval(start, end) });
 const buildBedtimeEntry = (start) => ({ kind: 'night', start: parseTime(start), end: null });
 
-it('lists the naps and bedtime after the suggested nap', () => {
+test('lists the naps and bedtime after the suggested nap', () => {
   expect(getForecast('08:00')).toEqual([
     buildNapEntry('12:30', '14:00'),
     buildNapEntry('17:00', '17:30'),
@@ -21,43 +21,43 @@ it('lists the naps and bedtime after the suggested nap', () => {
   ]);
 });
 
-it('continues from the usual end of a running nap', () => {
+test('continues from the usual end of a running nap', () => {
   expect(getForecast('13:00', [buildSleepSession('12:10', null)])).toEqual([
     buildNapEntry('16:40', '17:10'),
     buildBedtimeEntry('19:20'),
   ]);
 });
 
-it('moves later, in steps of 5 min, while a nap outlasts the usual', () => {
+test('moves later, in steps of 5 min, while a nap outlasts the usual', () => {
   const [nextNap] = getForecast('14:19', [buildSleepSession('12:30', null)]);
   expect(nextNap).toEqual(buildNapEntry('17:20', '17:50'));
 });
 
-it('leaves out a nap that would start within 90 min of bedtime', () => {
+test('leaves out a nap that would start within 90 min of bedtime', () => {
   const forecast = getForecast('15:10', [buildSleepSession('12:30', null)]);
   expect(forecast).toEqual([buildBedtimeEntry('19:30')]);
 });
 
-it('lists only bedtime once the window has passed', () => {
+test('lists only bedtime once the window has passed', () => {
   expect(getForecast('11:00')).toEqual([buildBedtimeEntry('19:30')]);
 });
 
-it('lists no bedtime in the past', () => {
+test('lists no bedtime in the past', () => {
   expect(getForecast('20:00', [buildSleepSession('12:30', '14:00')])).toEqual([]);
 });
 
-it('lists naps until the evening for a baby too young for a bedtime', () => {
+test('lists naps until the evening for a baby too young for a bedtime', () => {
   expect(getForecast('08:00', [], { birthDate: '2026-11-01' })).toEqual([
     buildNapEntry('12:30', '14:00'),
     buildNapEntry('17:00', '17:30'),
   ]);
 });
 
-it('is empty with two days of history', () => {
+test('is empty with two days of history', () => {
   expect(getForecast('08:00', [], { dayCount: 2 })).toEqual([]);
 });
 
-it.each([
+test.each([
   ['when bedtime is next', '18:00', [buildSleepSession('17:00', '17:30')]],
   ['during a night', '20:00', [buildSleepSession('19:30', null, { kind: 'night' })]],
   ['during a nap open for over 4 h', '13:30', [buildSleepSession('09:00', null)]],

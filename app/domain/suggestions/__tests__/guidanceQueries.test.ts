@@ -8,21 +8,21 @@ const morningNap = buildSleepSession('09:00', '10:00');
 const fullDay = [...buildRegularDays(3), buildSleepSession('17:00', '17:30')];
 
 describe('getSuggestedWindow', () => {
-  it('gives the nap window', () => {
+  test('gives the nap window', () => {
     const window = getSuggestedWindow(getStateAt('10:50', [morningNap]), 'nap');
     expect(window).toEqual(parseInterval('11:15', '12:00'));
   });
 
-  it('gives the bedtime window', () => {
+  test('gives the bedtime window', () => {
     const window = getSuggestedWindow(getStateAt('19:00', fullDay), 'night');
     expect(window).toEqual(parseInterval('19:20', '19:40'));
   });
 
-  it('gives none without a recent wake', () => {
+  test('gives none without a recent wake', () => {
     expect(getSuggestedWindow(getStateAt('10:00', []), 'nap')).toBeNull();
   });
 
-  it('gives a window in a night waking only for a nap', () => {
+  test('gives a window in a night waking only for a nap', () => {
     const state = getStateAt('05:10', [buildNightEndingAt('05:00')]);
     expect(getSuggestedWindow(state, 'night')).toBeNull();
     expect(getSuggestedWindow(state, 'nap')).toEqual(parseInterval('06:15', '07:00'));
@@ -33,27 +33,27 @@ describe('getNotificationTime', () => {
   const getTimeWithLead10 = (time, sessions, baby) =>
     getNotificationTime(getStateAt(time, sessions, baby), 10, parseTime(time));
 
-  it('precedes the nap window by the lead time', () => {
+  test('precedes the nap window by the lead time', () => {
     expect(getTimeWithLead10('10:00', [morningNap])).toBe(parseTime('11:05'));
   });
 
-  it('precedes the bedtime window by the lead time', () => {
+  test('precedes the bedtime window by the lead time', () => {
     expect(getTimeWithLead10('17:30', fullDay)).toBe(parseTime('19:10'));
   });
 
-  it.each(['11:05', '11:30', '16:00'])('is null at %s, once that time has come', (time) => {
+  test.each(['11:05', '11:30', '16:00'])('is null at %s, once that time has come', (time) => {
     expect(getTimeWithLead10(time, [morningNap])).toBeNull();
   });
 
-  it('is null while the baby is asleep', () => {
+  test('is null while the baby is asleep', () => {
     expect(getTimeWithLead10('10:50', [morningNap, buildSleepSession('10:50', null)])).toBeNull();
   });
 
-  it('is null without a recent wake', () => {
+  test('is null without a recent wake', () => {
     expect(getTimeWithLead10('10:00', [])).toBeNull();
   });
 
-  it('follows a night waking only from 04:30', () => {
+  test('follows a night waking only from 04:30', () => {
     const baby = { birthDate: '2026-02-01' };
     expect(getTimeWithLead10('04:35', [buildNightEndingAt('04:29')], baby)).toBeNull();
     expect(getTimeWithLead10('04:35', [buildNightEndingAt('04:30')], baby)).toBe(
@@ -61,13 +61,16 @@ describe('getNotificationTime', () => {
     );
   });
 
-  it.each(['2027-01-08 23:00', '03:00', '04:45'])('never falls inside a waking from %s', (wake) => {
-    expect(getTimeWithLead10(wake, [buildNightEndingAt(wake)])).toBeNull();
-  });
+  test.each(['2027-01-08 23:00', '03:00', '04:45'])(
+    'never falls inside a waking from %s',
+    (wake) => {
+      expect(getTimeWithLead10(wake, [buildNightEndingAt(wake)])).toBeNull();
+    },
+  );
 });
 
 describe('getNextGuidanceChange', () => {
-  it.each([
+  test.each([
     ['05:30', '06:15'],
     ['06:15', '06:45'],
     ['06:45', '07:30'],
@@ -77,7 +80,7 @@ describe('getNextGuidanceChange', () => {
     expect(getNextGuidanceChange(state, parseTime(time))).toBe(parseTime(change));
   });
 
-  it.each([
+  test.each([
     ['asleep', [buildSleepSession('09:00', null)]],
     ['noRecentWake', []],
   ])('is null in %s', (_type, sessions) => {

@@ -5,7 +5,7 @@ import { getGuidanceState } from '../guidanceState';
 import { getStateAt, parseInterval } from './helpers';
 
 describe('asleep', () => {
-  it.each(['nap', 'night'])('defaults the toggle to the kind of an open %s', (kind) => {
+  test.each(['nap', 'night'])('defaults the toggle to the kind of an open %s', (kind) => {
     const session = buildSleepSession('13:05', null, { kind });
     expect(getStateAt('13:30', [session])).toMatchObject({
       type: 'asleep',
@@ -14,7 +14,7 @@ describe('asleep', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['09:10', 60],
     ['12:20', 90],
     ['17:00', 30],
@@ -23,33 +23,33 @@ describe('asleep', () => {
     expect(state.usualNapDuration).toEqual({ lowMin: durationMin, highMin: durationMin });
   });
 
-  it('gives no usual duration from two naps at that time of day', () => {
+  test('gives no usual duration from two naps at that time of day', () => {
     const state = getStateAt('09:10', [...buildRegularDays(2), buildSleepSession('09:00', null)]);
     expect(state.usualNapDuration).toBeNull();
   });
 });
 
 describe('noRecentWake', () => {
-  it('gives the baseline as a duration when nothing is logged', () => {
+  test('gives the baseline as a duration when nothing is logged', () => {
     expect(getStateAt('12:00', [])).toMatchObject({
       type: 'noRecentWake',
       recommendation: { range: { lowMin: 75, highMin: 120 } },
     });
   });
 
-  it('begins 8 h after the last wake', () => {
+  test('begins 8 h after the last wake', () => {
     const sessions = [buildSleepSession('07:30', '08:00')];
     expect(getStateAt('15:59', sessions).type).toBe('napWindow');
     expect(getStateAt('16:00', sessions).type).toBe('noRecentWake');
   });
 
-  it('measures the 14 days from now', () => {
+  test('measures the 14 days from now', () => {
     expect(getStateAt('2027-01-22 13:00', buildRegularDays(7)).recommendation.sampleCount).toBe(1);
   });
 });
 
 describe('napWindow', () => {
-  it.each([
+  test.each([
     ['11:14', 'upcoming'],
     ['11:15', 'open'],
     ['11:59', 'open'],
@@ -63,22 +63,22 @@ describe('napWindow', () => {
     });
   });
 
-  it('keeps the age at the last wake across a month boundary', () => {
+  test('keeps the age at the last wake across a month boundary', () => {
     const sessions = [buildSleepSession('2027-02-08 23:00', '2027-02-08 23:30')];
     expect(getStateAt('2027-02-09 00:10', sessions).recommendation.baseline.lowMin).toBe(75);
   });
 
-  it('measures from the later end of two overlapping sessions', () => {
+  test('measures from the later end of two overlapping sessions', () => {
     const sessions = [buildSleepSession('09:00', '10:00'), buildSleepSession('09:10', '09:40')];
     expect(getStateAt('10:30', sessions).lastWake).toBe(parseTime('10:00'));
   });
 
-  it('measures from a wake that a fast clock logged in the near future', () => {
+  test('measures from a wake that a fast clock logged in the near future', () => {
     const sessions = [buildSleepSession('07:00', '08:00'), buildSleepSession('10:02', '10:05')];
     expect(getStateAt('10:00', sessions).lastWake).toBe(parseTime('10:05'));
   });
 
-  it('ignores a session from a clock that is a day fast', () => {
+  test('ignores a session from a clock that is a day fast', () => {
     const sessions = [
       buildSleepSession('09:00', '10:00'),
       buildSleepSession('2027-01-10 07:00', '2027-01-10 07:30'),
@@ -93,17 +93,17 @@ describe.each([
   ['18:59', 'nap'],
   ['19:00', 'night'],
 ])('at %s', (time, defaultKind) => {
-  it(`defaults the toggle to ${defaultKind} with no recent wake`, () => {
+  test(`defaults the toggle to ${defaultKind} with no recent wake`, () => {
     expect(getStateAt(time, [])).toMatchObject({ type: 'noRecentWake', defaultKind });
   });
 
-  it(`defaults the toggle to ${defaultKind} in a nap window`, () => {
+  test(`defaults the toggle to ${defaultKind} in a nap window`, () => {
     const state = getStateAt(time, [buildSleepSession('04:00', time)]);
     expect(state).toMatchObject({ type: 'napWindow', defaultKind });
   });
 });
 
-it('reads only the recent part of three years of history', () => {
+test('reads only the recent part of three years of history', () => {
   const readKeys = new Set();
   const sessions = new Proxy(buildRegularDays(1095), {
     get(target, key) {

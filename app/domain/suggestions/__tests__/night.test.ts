@@ -6,7 +6,7 @@ import { getGuidanceState } from '../guidanceState';
 import { buildNightEndingAt, getStateAt } from './helpers';
 
 describe('nightWaking', () => {
-  it.each([
+  test.each([
     ['2027-01-08 23:00', '06:00'],
     ['03:00', '06:00'],
     ['05:30', '06:15'],
@@ -19,11 +19,11 @@ describe('nightWaking', () => {
     });
   });
 
-  it('gives way to the nap window when it ends', () => {
+  test('gives way to the nap window when it ends', () => {
     expect(getStateAt('06:15', [buildNightEndingAt('05:30')]).type).toBe('napWindow');
   });
 
-  it.each([
+  test.each([
     ['06:31', 'napWindow'],
     ['16:59', 'napWindow'],
     ['17:00', 'nightWaking'],
@@ -31,15 +31,15 @@ describe('nightWaking', () => {
     expect(getStateAt(wake, [buildSleepSession('05:00', wake, { kind: 'night' })]).type).toBe(type);
   });
 
-  it('does not follow a nap', () => {
+  test('does not follow a nap', () => {
     expect(getStateAt('03:05', [buildSleepSession('02:00', '03:00')]).type).toBe('napWindow');
   });
 
-  it('gives way to noRecentWake after 8 h', () => {
+  test('gives way to noRecentWake after 8 h', () => {
     expect(getStateAt('05:00', [buildNightEndingAt('2027-01-08 20:30')]).type).toBe('noRecentWake');
   });
 
-  it.each([
+  test.each([
     ['Europe/Berlin', '2024-10-26', '2024-10-27T06:00+01:00'],
     ['Europe/Berlin', '2025-03-29', '2025-03-30T06:00+02:00'],
     ['America/New_York', '2026-10-31', '2026-11-01T06:00-05:00'],
@@ -54,7 +54,7 @@ describe('nightWaking', () => {
 describe('the night so far', () => {
   const openNight = buildSleepSession('01:40', null, { kind: 'night' });
 
-  it('totals the sessions on both sides of midnight', () => {
+  test('totals the sessions on both sides of midnight', () => {
     const lastFeed = buildFeed('01:20');
     const log = buildBabyLog({
       sessions: [buildNightEndingAt('01:15'), openNight],
@@ -68,7 +68,7 @@ describe('the night so far', () => {
     });
   });
 
-  it('leaves out naps and the night before', () => {
+  test('leaves out naps and the night before', () => {
     const sessions = [
       ...buildRegularDays(1),
       buildSleepSession('13:00', '14:00'),
@@ -77,12 +77,12 @@ describe('the night so far', () => {
     expect(getStateAt('20:00', sessions).night).toMatchObject({ sleepMin: 30, wakingCount: 0 });
   });
 
-  it('counts overlapping sessions as one stretch', () => {
+  test('counts overlapping sessions as one stretch', () => {
     const state = getStateAt('02:00', [buildNightEndingAt('01:45'), openNight]);
     expect(state.night).toMatchObject({ sleepMin: 390, wakingCount: 0 });
   });
 
-  it('is never negative when a fast clock started the session', () => {
+  test('is never negative when a fast clock started the session', () => {
     expect(getStateAt('01:35', [openNight]).night).toMatchObject({ sleepMin: 0, wakingCount: 0 });
   });
 });

@@ -8,12 +8,12 @@ function getGapsMin(sessions) {
 }
 
 describe('getNapSamples', () => {
-  it('measures from the end of one session to the start of the next nap', () => {
+  test('measures from the end of one session to the start of the next nap', () => {
     const sessions = [buildSleepSession('09:00', '10:00'), buildSleepSession('11:30', '12:15')];
     expect(getGapsMin(sessions)).toEqual([90]);
   });
 
-  it('takes the gap after a night but not the gap before one', () => {
+  test('takes the gap after a night but not the gap before one', () => {
     const sessions = [
       buildSleepSession('2027-01-08 16:00', '2027-01-08 17:00'),
       buildSleepSession('2027-01-08 19:30', '07:00', { kind: 'night' }),
@@ -22,19 +22,19 @@ describe('getNapSamples', () => {
     expect(getGapsMin(sessions)).toEqual([100]);
   });
 
-  it('keeps gaps above 0 and up to 480 min', () => {
+  test('keeps gaps above 0 and up to 480 min', () => {
     expect(getGapsMin(buildNapsWithGaps([0, 1, 480, 481], '18:00'))).toEqual([1, 480]);
   });
 
-  it('keeps a gap whose nap started within 14 days', () => {
+  test('keeps a gap whose nap started within 14 days', () => {
     expect(getGapsMin(buildNapsWithGaps([80, 90], '2026-12-26 18:30'))).toEqual([90]);
   });
 
-  it('ignores naps after the reference time', () => {
+  test('ignores naps after the reference time', () => {
     expect(getGapsMin(buildNapsWithGaps([80, 90], '20:00'))).toEqual([80]);
   });
 
-  it('takes one gap on each side of a nap that two phones logged', () => {
+  test('takes one gap on each side of a nap that two phones logged', () => {
     const sessions = [
       buildSleepSession('07:00', '07:30'),
       buildSleepSession('09:00', '10:30'),
@@ -45,7 +45,7 @@ describe('getNapSamples', () => {
   });
 });
 
-it.each([
+test.each([
   ['hard', 'fussy', 0.4],
   ['hard', 'calm', 0.4],
   ['effort', 'calm', 0.7],

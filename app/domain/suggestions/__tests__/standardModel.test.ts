@@ -11,7 +11,7 @@ function recommendFromGaps(gapsMin, ageMonths = 4) {
   return computeRecommendation({ baby, sessions }, parseTime('10:00'));
 }
 
-it.each([
+test.each([
   [4, 0, 90, 75, 120],
   [4, 2, 90, 73, 118],
   [4, 9, 90, 83, 103],
@@ -21,7 +21,7 @@ it.each([
   expect(recommendFromGaps(Array(count).fill(gap), age).range).toEqual({ lowMin, highMin });
 });
 
-it('measures the window from the last wake', () => {
+test('measures the window from the last wake', () => {
   expect(recommendFromGaps(Array(9).fill(90))).toMatchObject({
     computedAt: parseTime('10:00'),
     windowStart: parseTime('11:23'),
@@ -33,23 +33,23 @@ it('measures the window from the last wake', () => {
   });
 });
 
-it('opens the window on a whole minute', () => {
+test('opens the window on a whole minute', () => {
   const { windowStart } = computeRecommendation(buildBabyLog(), parseTime('10:00:40'));
   expect(windowStart).toBe(parseTime('11:15:00'));
 });
 
-it('widens the range when gaps vary', () => {
+test('widens the range when gaps vary', () => {
   expect(recommendFromGaps([70, 110, 110, 70]).range).toEqual({ lowMin: 64, highMin: 124 });
 });
 
-it('cuts a range that is wider than the bounds', () => {
+test('cuts a range that is wider than the bounds', () => {
   expect(recommendFromGaps([20, 200, 20, 200], 1)).toMatchObject({
     range: { lowMin: 32, highMin: 78 },
     isClamped: true,
   });
 });
 
-it('halves the weight of a sample every three days', () => {
+test('halves the weight of a sample every three days', () => {
   const sessions = [
     buildSleepSession('2027-01-06 06:00', '2027-01-06 06:30'),
     buildSleepSession('2027-01-06 09:30', '2027-01-06 10:00'),
@@ -60,7 +60,7 @@ it('halves the weight of a sample every three days', () => {
   expect(range).toEqual({ lowMin: 79, highMin: 124 });
 });
 
-it('gives less weight to a gap that ended in a hard onset', () => {
+test('gives less weight to a gap that ended in a hard onset', () => {
   const sessions = buildNapsWithGaps([75, 180], '10:00');
   sessions[2].ease = 'hard';
   const { centerMin } = computeRecommendation(buildBabyLog({ sessions }), parseTime('10:00'));
@@ -71,18 +71,18 @@ describe('the cache', () => {
   const wake = parseTime('10:00');
   const log = buildBabyLog({ sessions: buildNapsWithGaps([90], '10:00') });
 
-  it('survives a change to the feeds', () => {
+  test('survives a change to the feeds', () => {
     expect(computeRecommendation({ ...log, feeds: [] }, wake)).toBe(
       computeRecommendation(log, wake),
     );
   });
 
-  it('is replaced when the sessions change', () => {
+  test('is replaced when the sessions change', () => {
     computeRecommendation(log, wake);
     expect(computeRecommendation({ ...log, sessions: [] }, wake).sampleCount).toBe(0);
   });
 
-  it('is replaced when the baby changes', () => {
+  test('is replaced when the baby changes', () => {
     computeRecommendation(log, wake);
     const baby = buildBaby({ birthDate: BIRTH_DATES[1] });
     expect(computeRecommendation({ ...log, baby }, wake).baseline.lowMin).toBe(45);

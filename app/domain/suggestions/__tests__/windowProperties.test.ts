@@ -65,7 +65,7 @@ function checkProperty(assertProperty) {
   fc.assert(property, RUN_OPTIONS);
 }
 
-it('keeps a standard range at least 15 min wide and within the baseline ± 30%', () => {
+test('keeps a standard range at least 15 min wide and within the baseline ± 30%', () => {
   checkProperty(({ log, wake }) => {
     const { range, baseline } = estimateWakeWindow(log, wake, 'standard');
     expect(range.highMin - range.lowMin).toBeGreaterThanOrEqual(15);
@@ -74,7 +74,7 @@ it('keeps a standard range at least 15 min wide and within the baseline ± 30%',
   });
 });
 
-it('keeps an adaptive range at least 15 min wide and within 20–480 min', () => {
+test('keeps an adaptive range at least 15 min wide and within 20–480 min', () => {
   checkProperty(({ log, wake }) => {
     const { range } = estimateWakeWindow(log, wake, 'adaptive');
     expect(range.highMin - range.lowMin).toBeGreaterThanOrEqual(15);
@@ -83,7 +83,7 @@ it('keeps an adaptive range at least 15 min wide and within 20–480 min', () =>
   });
 });
 
-it('keeps a bedtime range 20–120 min wide and no earlier than 70% of the baseline', () => {
+test('keeps a bedtime range 20–120 min wide and no earlier than 70% of the baseline', () => {
   checkProperty(({ log, wake }) => {
     const pattern = computeBedtimePattern(log, wake);
     const range = pattern && getBedtimeRange(pattern, wake);
@@ -95,7 +95,7 @@ it('keeps a bedtime range 20–120 min wide and no earlier than 70% of the basel
   });
 });
 
-it('keeps a forecast in order and in the future', () => {
+test('keeps a forecast in order and in the future', () => {
   checkProperty(({ log, wake }) => {
     const forecast = computeDayForecast(log, wake);
     const instants = [wake, ...forecast.flatMap(({ start, end }) => [start, end ?? start])];
