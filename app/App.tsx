@@ -4,9 +4,10 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from './components/ui/ToastHost';
+import { OverlayHost } from './components/ui/OverlayHost';
 import { QueryProvider } from './context/QueryProvider';
 import { RuntimeContext } from './context/RuntimeContext';
+import { SheetProvider } from './context/SheetContext';
 import { ThemeProvider } from './context/ThemeProvider';
 import { ToastProvider } from './context/ToastContext';
 import { useAppState } from './hooks/useAppState';
@@ -30,8 +31,10 @@ function LoadedApp(): ReactElement | null {
   if (!isReady) return null;
   return (
     <ThemeProvider>
-      <ErrorBoundary>{hasLoadFailed ? <StorageErrorScreen /> : <RootNavigator />}</ErrorBoundary>
-      <ToastHost />
+      <ErrorBoundary>
+        {hasLoadFailed ? <StorageErrorScreen /> : <RootNavigator />}
+        <OverlayHost />
+      </ErrorBoundary>
     </ThemeProvider>
   );
 }
@@ -43,7 +46,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <QueryProvider>
             <ToastProvider>
-              <LoadedApp />
+              <SheetProvider>
+                <LoadedApp />
+              </SheetProvider>
             </ToastProvider>
           </QueryProvider>
         </SafeAreaProvider>

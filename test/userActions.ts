@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setImmediate, setTimeout } from 'node:timers/promises';
+import { Platform } from 'react-native';
 
 import { PICKER_LABEL } from '@/dev/standIns/pickerText';
 
 type Name = string | RegExp;
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Presses the control, then waits for the in-memory writes that it started. */
 async function pressControl(role: string, name: Name): Promise<void> {
@@ -15,8 +18,10 @@ export const pressButton = (name: Name): Promise<void> => pressControl('button',
 export const chooseOption = (name: Name): Promise<void> => pressControl('radio', name);
 export const toggleSwitch = (name: Name): Promise<void> => pressControl('switch', name);
 
+export const findTab = (name: Name): Promise<unknown> => screen.findByRole(TAB_ROLE, { name });
+
 export async function openTab(name: Name): Promise<void> {
-  await pressControl('tab', name);
+  await pressControl(TAB_ROLE, name);
   await waitForTabTransition();
 }
 

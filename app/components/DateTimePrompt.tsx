@@ -56,7 +56,7 @@ export function DateTimePrompt({
     return <datePicker.Picker {...pickerProps} onChange={confirmValue} />;
   }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet hasWheel title={title} onClose={onClose}>
       <View className="items-center">
         <datePicker.Picker {...pickerProps} onChange={setDraft} />
       </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SkyBackground } from './artwork/SkyBackground';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
 
@@ -37,13 +38,7 @@ export function StackScreen({
           </Text>
           {headerAction}
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          contentContainerClassName="grow gap-4 px-4 pb-6 pt-2"
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView>{children}</FormScrollView>
         {footer && <View className="gap-2.5 px-4 pb-3 pt-2">{footer}</View>}
       </KeyboardAvoidingView>
     </View>

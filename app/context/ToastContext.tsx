@@ -1,7 +1,9 @@
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import type { ScreenReader } from '@/app/services/screenReader';
+
+import { useServices } from './RuntimeContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Toast {
@@ -13,34 +15,26 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** A native modal covers the root view, so each sheet has its own host. The last one draws. */
-  hostIds: string[];
   showToast(toast: Toast): void;
   hideToast(): void;
-  /** Returns the function that unregisters the host. */
-  registerHost(hostId: string): () => void;
 }
 
-function createToastStore(): StoreApi<ToastState> {
+function createToastStore(screenReader: ScreenReader): StoreApi<ToastState> {
   return createStore<ToastState>((set) => ({
     toast: null,
-    hostIds: [],
     showToast(toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
+      screenReader.announce(toast.message);
       set({ toast });
     },
     hideToast: () => set({ toast: null }),
-    registerHost(hostId) {
-      set(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-      return () => set(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-    },
   }));
 }
 
 const ToastContext = createContext<StoreApi<ToastState> | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [store] = useState(createToastStore);
+  const { screenReader } = useServices();
+  const [store] = useState(() => createToastStore(screenReader));
   return <ToastContext value={store}>{children}</ToastContext>;
 }
 

@@ -6,19 +6,23 @@ import { type Instant, MINUTE_MS } from '@/app/domain/time';
 
 /**
  * The clock's time at this render. Renders again at each multiple of `intervalMs`, but only while
- * the screen is focused and the app is in the foreground.
+ * `isActive` is true and the app is in the foreground.
  */
-export function useNow(intervalMs: number = MINUTE_MS): Instant {
+export function useTickingClock(intervalMs: number, isActive = true): Instant {
   const { clock, appLifecycle } = useServices();
-  const isFocused = useIsFocused();
   const isForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
   const [tickCount, incrementTickCount] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    if (!isFocused || !isForeground) return undefined;
+    if (!isActive || !isForeground) return undefined;
     const timer = setTimeout(incrementTickCount, intervalMs - (clock.getNow() % intervalMs));
     return () => clearTimeout(timer);
-  }, [clock, intervalMs, isFocused, isForeground, tickCount]);
+  }, [clock, intervalMs, isActive, isForeground, tickCount]);
 
   return clock.getNow();
+}
+
+/** `useTickingClock` for a screen. It pauses while the screen is not focused. */
+export function useNow(intervalMs: number = MINUTE_MS): Instant {
+  return useTickingClock(intervalMs, useIsFocused());
 }

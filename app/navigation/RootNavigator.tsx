@@ -31,6 +31,7 @@ import { ACCOUNT_SCREENS } from './accountScreens';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './useDeepLinks';
+import { useTimeZoneReload } from './useTimeZoneReload';
 
 const ONBOARDING_SCREENS = (
   <>
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
   const hasBaby = useAppState((state) => state.logs.length > 0);
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   useDeepLinks(navigationRef);
+  useTimeZoneReload(navigationRef);
 
   const navigationTheme = {
     ...DefaultTheme,

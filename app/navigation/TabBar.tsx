@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/app/components/ui/Icon';
 import { Pressable } from '@/app/components/ui/Pressable';
@@ -14,9 +14,19 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the buttons of a `tabbar` as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <View role="tablist" className="flex-row bg-sheet" style={{ paddingBottom: insets.bottom }}>
+    <View
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      className="flex-row bg-sheet"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accentText' : 'muted';
@@ -24,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -7,6 +7,8 @@ import type { StackRoutes } from '@/app/screens/routes';
 import { parseDeepLink } from '@/app/services/handsFree/links';
 import { getLog, getSelectedLog } from '@/app/store/selectors';
 
+import { isAtStackRoot } from './stack';
+
 /** Follows invitations, and taps on a notification, a widget or a Live Activity. */
 export function useDeepLinks(navigation: NavigationContainerRef<StackRoutes>): void {
   const { services, store } = useRuntime();
@@ -24,7 +26,7 @@ export function useDeepLinks(navigation: NavigationContainerRef<StackRoutes>): v
 
     // A form with unsaved input can refuse to close, and must not save to another baby.
     const selectLinkedBabyOnceClosed = (): void => {
-      if (linkedBabyId === null || navigation.getRootState()?.routes.length !== 1) return;
+      if (linkedBabyId === null || !isAtStackRoot(navigation)) return;
       selectBaby(linkedBabyId);
       linkedBabyId = null;
     };

@@ -10,8 +10,10 @@ import { phoneHaptics } from './haptics';
 import { phoneKeyValueStore } from './keyValueStore';
 import { phoneLocale } from './locale';
 import { createPhoneNetworkServices } from './network/networkServices';
+import { phoneScreenReader } from './screenReader';
 import type { Services } from './services';
 import { phoneTextSharing } from './textSharing';
+import { createPhoneTimeZone } from './timeZone';
 
 export function createPhoneServices(): Services {
   return {
@@ -25,6 +27,8 @@ export function createPhoneServices(): Services {
     haptics: phoneHaptics,
     keyValueStore: phoneKeyValueStore,
     locale: phoneLocale,
+    screenReader: phoneScreenReader,
     textSharing: phoneTextSharing,
+    timeZone: createPhoneTimeZone(),
   };
 }

@@ -8,7 +8,9 @@ import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
 import type { Locale } from './locale';
 import type { NetworkServices } from './network/networkServices';
+import type { ScreenReader } from './screenReader';
 import type { TextSharing } from './textSharing';
+import type { TimeZone } from './timeZone';
 
 /** Every device capability that the app uses. Each entry point hands in its own implementations. */
 export interface Services extends HandsFreeServices, NetworkServices {
@@ -20,5 +22,7 @@ export interface Services extends HandsFreeServices, NetworkServices {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   locale: Locale;
+  screenReader: ScreenReader;
   textSharing: TextSharing;
+  timeZone: TimeZone;
 }

@@ -14,6 +14,9 @@ export interface Palette {
   onAccent: string;
   /** The accent as a text or icon colour. */
   accentText: string;
+  /** The fill of a primary button. */
+  button: string;
+  onButton: string;
   /** Form errors and destructive actions. Never a baby's sleep. */
   danger: string;
   nap: string;
@@ -43,6 +46,8 @@ export const DARK_PALETTE: Palette = {
   accent: '#DDBD86',
   onAccent: '#0B2440',
   accentText: '#E6C994',
+  button: '#DDBD86',
+  onButton: '#0B2440',
   danger: '#FFB4AB',
   nap: '#F5A3C4',
   night: '#B9A8F5',
@@ -57,7 +62,7 @@ export const DARK_PALETTE: Palette = {
   onMoonShadow: '#D9D5E6',
 };
 
-/** The dark palette while the baby sleeps or wakes at night: no large surface is bright. */
+/** The dark palette at night and while the baby sleeps: no large surface is bright. */
 export const DIM_PALETTE: Palette = {
   ...DARK_PALETTE,
   skyTop: '#030B17',
@@ -65,6 +70,8 @@ export const DIM_PALETTE: Palette = {
   card: '#0F2541EB',
   inset: '#1B3A5E',
   foreground: '#D9D5E6',
+  button: '#47356F',
+  onButton: '#E6C994',
   cloudBack: '#191B45',
   cloudMiddle: '#292151',
   cloudFront: '#372F5E',
@@ -84,6 +91,8 @@ export const LIGHT_PALETTE: Palette = {
   accent: '#F0C878',
   onAccent: '#14294A',
   accentText: '#80560F',
+  button: '#F0C878',
+  onButton: '#14294A',
   danger: '#A8323E',
   nap: '#CE5689',
   night: '#6E58C9',

@@ -8,7 +8,9 @@ import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLocale } from './FakeLocale';
+import { FakeScreenReader } from './FakeScreenReader';
 import { FakeTextSharing } from './FakeTextSharing';
+import { FakeTimeZone } from './FakeTimeZone';
 import { createHandsFreeStandIns, type HandsFreeStandIns } from './handsFree/handsFreeStandIns';
 import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
 import { createNetworkStandIns, type NetworkStandIns } from './network/networkStandIns';
@@ -23,7 +25,9 @@ export interface StandIns extends HandsFreeStandIns, NetworkStandIns {
   haptics: FakeHaptics;
   keyValueStore: InMemoryKeyValueStore;
   locale: FakeLocale;
+  screenReader: FakeScreenReader;
   textSharing: FakeTextSharing;
+  timeZone: FakeTimeZone;
 }
 
 export function createStandIns(now: Instant): StandIns {
@@ -38,6 +42,8 @@ export function createStandIns(now: Instant): StandIns {
     haptics: new FakeHaptics(),
     keyValueStore: new InMemoryKeyValueStore(),
     locale: new FakeLocale(),
+    screenReader: new FakeScreenReader(),
     textSharing: new FakeTextSharing(),
+    timeZone: new FakeTimeZone(),
   };
 }

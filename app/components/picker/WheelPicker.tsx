@@ -26,7 +26,7 @@ export function WheelPicker({
     <>
       <ValueButton label={label} value={selectedLabel} icon="chevron-expand" onPress={openSheet} />
       {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
+        <Sheet hasWheel title={label} onClose={() => setOpen(false)}>
           <Picker
             accessibilityLabel={label}
             selectedValue={selectedLabel}

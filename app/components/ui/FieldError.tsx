@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useServices } from '@/app/context/RuntimeContext';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const { screenReader } = useServices();
+  useEffect(() => screenReader.announce(message), [screenReader, message]);
 
   return (
     <View className="flex-row gap-1.5 px-1">

@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const DISPLAY_VARIANTS = {
@@ -24,10 +24,14 @@ const TONES = {
   accentText: 'text-accentText',
   accent: 'text-accent',
   onAccent: 'text-onAccent',
+  onButton: 'text-onButton',
   onMoonShadow: 'text-onMoonShadow',
   status: 'text-status',
   danger: 'text-danger',
 };
+
+/** With a fixed line height, a rounding error makes iOS shrink fitted text to 4 points. */
+const FITTED_TEXT_STYLE = { lineHeight: undefined, includeFontPadding: false };
 
 const getTextClassName = tva({ variants: { variant: VARIANTS, tone: TONES } });
 
@@ -36,6 +40,7 @@ export type Tone = keyof typeof TONES;
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  ref?: Ref<NativeText>;
 }
 
 /** Follows the system text size up to 200%. Display sizes are already large, and grow to 120%. */
@@ -43,12 +48,14 @@ export function Text({
   variant = 'body',
   tone = 'foreground',
   className,
+  style,
   ...props
 }: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={variant in DISPLAY_VARIANTS ? 1.2 : 2}
       className={getTextClassName({ variant, tone, class: className })}
+      style={props.adjustsFontSizeToFit ? [FITTED_TEXT_STYLE, style] : style}
       {...props}
     />
   );

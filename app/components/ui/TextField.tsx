@@ -1,6 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/app/context/ThemeContext';
 
@@ -29,7 +29,8 @@ export function TextField({
         aria-label={label}
         keyboardAppearance={colorScheme}
         placeholderTextColor={palette.muted}
-        selectionColor={palette.accent}
+        // Android would paint this colour, opaque, behind the selected text.
+        selectionColor={Platform.select({ ios: palette.accentText })}
         cursorColor={palette.accentText}
         maxFontSizeMultiplier={2}
         className={getInputClassName({

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/app/context/RuntimeContext';
 import { type Toast, useToastState } from '@/app/context/ToastContext';
 
 import { IconButton } from './IconButton';
@@ -9,6 +10,8 @@ import { PillButton } from './PillButton';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 7000;
+/** A screen reader reaches the action only after every control of the screen. */
+const SCREEN_READER_ACTION_DURATION_MS = 60_000;
 
 /** Clears the tab bar and a form's main action. */
 const BOTTOM_OFFSET = 84;
@@ -16,13 +19,21 @@ const BOTTOM_OFFSET = 84;
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const insets = useSafeAreaInsets();
   const hideToast = useToastState((state) => state.hideToast);
+  const { screenReader } = useServices();
+  const [isScreenReaderOn, setScreenReaderOn] = useState(false);
   const { message, action, isPersistent } = toast;
+  const durationMs =
+    action && isScreenReaderOn ? SCREEN_READER_ACTION_DURATION_MS : TOAST_DURATION_MS;
+
+  useEffect(() => {
+    void screenReader.isEnabled().then(setScreenReaderOn);
+  }, [screenReader]);
 
   useEffect(() => {
     if (toast.isPersistent) return undefined;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+  }, [toast, durationMs, hideToast]);
 
   return (
     <View
@@ -50,13 +61,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Draws the current toast, if this is the topmost host. */
 export function ToastHost(): ReactElement | null {
-  const hostId = useId();
-  const registerHost = useToastState((state) => state.registerHost);
-  const toast = useToastState((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-
-  useEffect(() => registerHost(hostId), [hostId, registerHost]);
-
+  const toast = useToastState((state) => state.toast);
   return toast && <ToastView toast={toast} />;
 }

@@ -12,7 +12,7 @@ interface ButtonColors {
 export function useButtonColors(variant: ButtonVariant): ButtonColors {
   const controlFill = useControlFill();
   const colors: Record<ButtonVariant, ButtonColors> = {
-    primary: { fill: 'bg-accent', tone: 'onAccent' },
+    primary: { fill: 'bg-button', tone: 'onButton' },
     secondary: { fill: controlFill, tone: 'foreground' },
     danger: { fill: controlFill, tone: 'danger' },
     link: { fill: 'bg-transparent', tone: 'accentText' },

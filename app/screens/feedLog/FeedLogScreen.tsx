@@ -1,30 +1,73 @@
 import type { ReactElement } from 'react';
 
-import { PaletteScope, useTheme } from '@/app/context/ThemeContext';
-import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
+import { DateTimeField } from '@/app/components/DateTimeField';
+import { FormActions } from '@/app/components/FormActions';
+import { PickerField } from '@/app/components/picker/PickerField';
+import { RecordSummary } from '@/app/components/RecordSummary';
+import { StackScreen } from '@/app/components/StackScreen';
+import { TravelNotice } from '@/app/components/TravelNotice';
+import { UnsavedChangesGuard } from '@/app/components/UnsavedChangesGuard';
+import { FEED_TYPES } from '@/app/domain/records';
+import { useAmountUnit } from '@/app/hooks/useFormats';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useNow } from '@/app/hooks/useNow';
 import type { ScreenProps } from '@/app/screens/routes';
-import { DIM_PALETTE, type Palette } from '@/app/theme/palettes';
+import { FEED_TYPE_LABELS } from '@/app/text/labels';
+import { describeFeedErrors } from '@/app/text/validationMessages';
 
-import { FeedForm } from './FeedForm';
+import { AmountUnitControl } from './AmountUnitControl';
+import { getShownTime, setTime } from './feedDraft';
+import { LastFeedHint } from './LastFeedHint';
+import { QuantityFields } from './QuantityFields';
+import { useFeedForm } from './useFeedForm';
 
-/** A full-width gold button would light the room, so its fill and its text swap brightness. */
-const NIGHT_PALETTE: Palette = {
-  ...DIM_PALETTE,
-  accent: DIM_PALETTE.inset,
-  onAccent: DIM_PALETTE.accentText,
-};
+const TYPE_OPTIONS = FEED_TYPES.map((value) => ({ value, label: FEED_TYPE_LABELS[value] }));
 
 export function FeedLogScreen({ route }: ScreenProps<'FeedLog'>): ReactElement {
-  const { colorScheme, palette } = useTheme();
   const log = useFormLog();
   const now = useNow();
-  const { type, defaultKind } = getGuidanceState(log, now);
-  const isDim = colorScheme === 'dark' && (type === 'asleep' || defaultKind === 'night');
+  const form = useFeedForm(log, route.params, now);
+  const { feed, previousFeeds, draft, changeDraft } = form;
+  const messages = describeFeedErrors(form.errors, useAmountUnit());
+
   return (
-    <PaletteScope colorScheme={colorScheme} palette={isDim ? NIGHT_PALETTE : palette}>
-      <FeedForm log={log} params={route.params} now={now} />
-    </PaletteScope>
+    <StackScreen
+      title={feed ? 'Edit feed' : 'Log a feed'}
+      headerAction={<AmountUnitControl />}
+      footer={
+        <FormActions onSave={form.saveDraft} onDelete={feed && (() => form.deleteFeed(feed))} />
+      }
+    >
+      <RecordSummary
+        kind="feed"
+        label={`Feed for ${log.baby.name}`}
+        figure={FEED_TYPE_LABELS[draft.type]}
+      >
+        {previousFeeds && <LastFeedHint previousFeeds={previousFeeds} now={now} />}
+      </RecordSummary>
+      <PickerField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={draft.type}
+        onChange={(type) => changeDraft({ type })}
+      />
+      <DateTimeField
+        label="When"
+        controlName="Feed"
+        value={getShownTime(draft)}
+        now={now}
+        error={messages.time}
+        onChange={(picked) => changeDraft(setTime(draft, picked, now))}
+      />
+      <QuantityFields
+        draft={draft}
+        lastFeed={previousFeeds?.lastFeed}
+        amountError={messages.amountMl}
+        durationError={messages.durationMin}
+        onChange={changeDraft}
+      />
+      {draft.travelOffsetMin !== null && <TravelNotice />}
+      <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.isSaved} />
+    </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SkyBackground } from '@/app/components/artwork/SkyBackground';
-import { PaletteScope, useTheme } from '@/app/context/ThemeContext';
+import { useTheme } from '@/app/context/ThemeContext';
 import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
 import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
@@ -17,16 +17,14 @@ import { useSleepKind } from './toggle/useSleepKind';
 
 export function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { colorScheme, palette } = useTheme();
+  const isDim = useTheme().palette === DIM_PALETTE;
   const log = useSelectedLog();
   const now = useNow();
   const guidance = getGuidanceState(log, now);
   const [kind, setKind] = useSleepKind(log, guidance);
-  const isDim =
-    colorScheme === 'dark' && (guidance.type === 'asleep' || guidance.type === 'nightWaking');
 
   return (
-    <PaletteScope colorScheme={colorScheme} palette={isDim ? DIM_PALETTE : palette}>
+    <View className="flex-1">
       <SkyBackground />
       {/* The key closes one baby's sheets when a notification or a widget selects another. */}
       <View key={log.baby.id} className="flex-1 overflow-hidden" style={{ paddingTop: insets.top }}>
@@ -42,6 +40,6 @@ export function HomeScreen(): ReactElement {
         <HomeControls openSession={log.openSession} kind={kind} onKindChange={setKind} />
         <SessionToggle log={log} kind={kind} isDim={isDim} />
       </View>
-    </PaletteScope>
+    </View>
   );
 }

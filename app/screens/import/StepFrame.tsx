@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { StackScreen } from '@/app/components/StackScreen';
+import { useServices } from '@/app/context/RuntimeContext';
 
 interface StepFrameProps {
   /** Spoken when the step appears, because one step replaces another without a navigation. */
@@ -11,9 +11,10 @@ interface StepFrameProps {
 }
 
 export function StepFrame({ announcement, ...props }: StepFrameProps): ReactElement {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (announcement !== undefined) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+    if (announcement !== undefined) screenReader.announce(announcement);
+  }, [screenReader, announcement]);
 
   return <StackScreen title="Import history" {...props} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InfoRow } from '@/app/components/ListRow';
 import { IconButton } from '@/app/components/ui/IconButton';
+import { useServices } from '@/app/context/RuntimeContext';
 import { MAX_LEAD_MIN } from '@/app/domain/settings';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
 import { useSave } from '@/app/hooks/useSave';
@@ -16,13 +17,14 @@ function describeLeadTime(leadMin: number): string {
 export function LeadTimeRow(): ReactElement {
   const leadMin = useAppState((state) => state.settings.leadMin);
   const { updateSettings } = useActions();
+  const { screenReader } = useServices();
   const save = useSave();
 
   const changeLeadTime = (changeMin: number): Promise<void> =>
     save(async () => {
       const nextLeadMin = Math.min(MAX_LEAD_MIN, Math.max(0, leadMin + changeMin));
       await updateSettings({ leadMin: nextLeadMin });
-      AccessibilityInfo.announceForAccessibility(describeLeadTime(nextLeadMin));
+      screenReader.announce(describeLeadTime(nextLeadMin));
     });
 
   return (

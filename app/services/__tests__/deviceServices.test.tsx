@@ -1,11 +1,13 @@
 import { impactAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Share } from 'react-native';
+import { AccessibilityInfo, AppState, Share } from 'react-native';
 
 import { phoneAppLifecycle } from '../appLifecycle';
 import { phoneHaptics } from '../haptics';
 import { phoneLocale } from '../locale';
+import { phoneScreenReader } from '../screenReader';
 import { phoneTextSharing } from '../textSharing';
+import { createPhoneTimeZone } from '../timeZone';
 
 jest.mock('expo-haptics');
 jest.mock('expo-localization');
@@ -52,4 +54,25 @@ test('text goes to the system share sheet', async () => {
   await phoneTextSharing.shareText('Mila woke at 10:55');
 
   expect(share).toHaveBeenCalledWith({ message: 'Mila woke at 10:55' });
+});
+
+test('an announcement waits for the speech that is under way', () => {
+  phoneScreenReader.announce('Nap started at 13:05');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Nap started at 13:05',
+    { queue: true },
+  );
+});
+
+test.each([
+  ['Europe/London', false],
+  ['America/New_York', true],
+])('after a launch in Europe/London, %s counts as a changed time zone: %s', (name, expected) => {
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
+  const timeZone = createPhoneTimeZone();
+
+  getCalendars.mockReturnValue([{ timeZone: name }]);
+
+  expect(timeZone.hasChanged()).toBe(expected);
 });

@@ -11,6 +11,7 @@ const TEXT_ON_SURFACE = [
   ['foreground', 'cloudBack'],
   ['muted', 'cloudMiddle'],
   ['onAccent', 'accent'],
+  ['onButton', 'button'],
   ['onAccent', 'moonShade'],
   ['accent', 'moonShadow'],
   ['onMoonShadow', 'moonShadow'],

@@ -9,7 +9,7 @@ import {
   signInWithEmail,
 } from '@/test/renderSyncedApp';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
-import { enterText, pressButton } from '@/test/userActions';
+import { enterText, findTab, pressButton } from '@/test/userActions';
 
 async function submitJoinCode(code: string) {
   await pressButton('Join or sign in');
@@ -21,7 +21,7 @@ test('a partner joins from the welcome screen without creating a baby', async ()
   const { server, joinCode, getLog } = await renderInvitedApp();
   await submitJoinCode(joinCode);
   await signInWithEmail(server, PARTNER_EMAIL);
-  await screen.findByRole('tab', { name: 'Home' });
+  await findTab('Home');
   expect(getLog().baby).toEqual(buildBaby());
 });
 
@@ -34,7 +34,7 @@ test('a wrong invite code can be corrected without signing in again', async () =
   await enterText('Invite code', joinCode);
   await pressButton('Join');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test('a partner with their own log is offered to move its entries', async () => {

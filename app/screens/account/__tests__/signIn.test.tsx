@@ -9,9 +9,7 @@ import {
 } from '@/test/renderSyncedApp';
 import { buildErrorResponse } from '@/test/server/inMemory/RouteError';
 import { OWNER_EMAIL } from '@/test/server/signIn';
-import { chooseOption, enterText, pressButton } from '@/test/userActions';
-
-const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
+import { chooseOption, enterText, findTab, pressButton } from '@/test/userActions';
 
 async function chooseSyncInOnboarding() {
   await submitBabySetup({ birthDate: '2026-09-09' });
@@ -35,7 +33,7 @@ test('onboarding with the default choice opens no connection', async () => {
   const { network } = (await renderConnectedApp({ babies: [] })).services;
   await submitBabySetup({ birthDate: '2026-09-09' });
   await pressButton('Start logging');
-  await findHomeTab();
+  await findTab('Home');
   expect([...network.requests, ...network.socketUrls]).toEqual([]);
 });
 
@@ -43,7 +41,7 @@ test('onboarding with sync uploads the new baby', async () => {
   const { server, getLog } = await renderConnectedApp({ babies: [] });
   await chooseSyncInOnboarding();
   await signInWithEmail(server, OWNER_EMAIL);
-  await findHomeTab();
+  await findTab('Home');
   await waitFor(() =>
     expect(server.getRecordLog(getLog().baby.id).getRecords().baby?.name).toBe('Mila'),
   );
@@ -53,7 +51,7 @@ test('onboarding with sync does not add a baby that the account already has', as
   const { server, runtime } = await renderInvitedApp();
   await chooseSyncInOnboarding();
   await signInWithEmail(server, OWNER_EMAIL);
-  await findHomeTab();
+  await findTab('Home');
   expect(runtime.store.getState().logs).toHaveLength(1);
 });
 
@@ -66,7 +64,7 @@ test('a parent who chose sync while offline can start on the phone', async () =>
 
   await pressButton('Start on this phone for now');
 
-  await findHomeTab();
+  await findTab('Home');
   expect(runtime.store.getState().settings.storageMode).toBe('local');
 });
 
@@ -81,7 +79,7 @@ test('a failure after the code was accepted is retried without a new code', asyn
 
   await pressButton('Try again');
 
-  expect(await findHomeTab()).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test('a mistyped address is refused before any request', async () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { buildSleepSession, parseTime } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
@@ -126,13 +125,11 @@ describe('an open session', () => {
 
 describe('End', () => {
   test('is announced to screen readers', async () => {
-    await renderNapping();
+    const app = await renderNapping();
 
     await pressButton('End sleep');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Sleep ended at 14:00',
-    );
+    expect(app.services.screenReader.announcements).toEqual(['Sleep ended at 14:00']);
   });
 
   test('saves the chosen ease and mood', async () => {

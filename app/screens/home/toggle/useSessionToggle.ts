@@ -1,5 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { useServices } from '@/app/context/RuntimeContext';
 import { useToastState } from '@/app/context/ToastContext';
 import type { Baby, ClosedSession, SleepKind } from '@/app/domain/records';
@@ -26,7 +24,7 @@ export function useSessionToggle(
   baby: Baby,
   { onEnded, onEndTimeRequired }: SessionToggleHandlers,
 ): SessionToggleActions {
-  const { clock, haptics } = useServices();
+  const { clock, haptics, screenReader } = useServices();
   const clockFormat = useClockFormat();
   const actions = useActions();
   const save = useSave();
@@ -52,9 +50,7 @@ export function useSessionToggle(
         if (result.ok) {
           void haptics.playLightImpact();
           hideToast();
-          AccessibilityInfo.announceForAccessibility(
-            `Sleep ended at ${formatTime(at, clockFormat)}`,
-          );
+          screenReader.announce(`Sleep ended at ${formatTime(at, clockFormat)}`);
           onEnded(result.value);
         } else if (result.error.code === 'tooLong') {
           onEndTimeRequired();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/renderApp';
-import { pressButton } from '@/test/userActions';
+import { findTab, pressButton } from '@/test/userActions';
 
 async function launchWithUnreadableStorage() {
   const app = await renderApp();
@@ -21,7 +21,7 @@ test('Try again opens the log once storage recovers', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test('the app recovers from a rendering error through Try again', async () => {

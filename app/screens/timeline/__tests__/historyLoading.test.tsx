@@ -29,7 +29,7 @@ beforeEach(async () => {
   runtime = startRuntime(services);
   await runtime.store.actions.load();
   render(<App runtime={runtime} />);
-  await screen.findByRole('tab', { name: 'Timeline' }, { timeout: 15_000 });
+  await screen.findByLabelText('Timeline', {}, { timeout: 15_000 });
   await openTab('Timeline');
 });
 
