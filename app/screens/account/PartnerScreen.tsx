@@ -5,6 +5,7 @@ import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { useAppState } from '@/app/hooks/useAppState';
+import { useIsBabyOnServer } from '@/app/hooks/useIsBabyOnServer';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
 import { useIsSignedIn } from '@/app/hooks/useSync';
 import { useAppNavigation } from '@/app/screens/routes';
@@ -13,7 +14,6 @@ import { JoinRow } from './partner/JoinRow';
 import { SharedLogView } from './partner/SharedLogView';
 import { SharingIntroduction } from './partner/SharingIntroduction';
 import { SyncStatusCard } from './parts/SyncStatusCard';
-import { useIsBabyOnServer } from './parts/useAccountQueries';
 
 export function PartnerScreen(): ReactElement {
   const { navigate } = useAppNavigation();

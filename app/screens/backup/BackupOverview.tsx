@@ -4,9 +4,9 @@ import { EmptyState } from '@/app/components/EmptyState';
 import { InfoRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { useAppState } from '@/app/hooks/useAppState';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 
 import { BabyContentsRow } from './BabyContentsRow';
-import { describeEntryCounts } from './describeBackup';
 
 /** What a backup of this phone would hold. */
 export function BackupOverview(): ReactElement {
@@ -25,7 +25,7 @@ export function BackupOverview(): ReactElement {
             key={baby.id}
             name={baby.name}
             contents={
-              isFullyLoaded ? describeEntryCounts(sessions.length, feeds.length) : 'Counting…'
+              isFullyLoaded ? formatRecordCounts(sessions.length, feeds.length) : 'Counting…'
             }
           />
         ))}

@@ -9,10 +9,11 @@ import { useShowToast } from '@/app/context/ToastContext';
 import type { Feed, SleepSession } from '@/app/domain/records';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import type { RestoreSummary } from '@/app/store/actions/backupActions';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 import { formatLongDate, formatTime } from '@/app/text/formatTime';
 
 import { BabyContentsRow } from './BabyContentsRow';
-import { describeEntryCounts, describeRestore } from './describeBackup';
+import { describeRestore } from './describeBackup';
 
 const FAILURE_MESSAGE = 'The restore didn’t finish. Your phone may be low on space.';
 const PARTIAL_RESTORE_MESSAGE = `${FAILURE_MESSAGE} Restoring again, in Settings, adds the rest.`;
@@ -68,7 +69,7 @@ export function RestoreSheet({
           <BabyContentsRow
             key={id}
             name={name}
-            contents={describeEntryCounts(countEntries(sessions, id), countEntries(feeds, id))}
+            contents={formatRecordCounts(countEntries(sessions, id), countEntries(feeds, id))}
           />
         ))}
       </View>

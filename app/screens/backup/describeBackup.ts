@@ -1,6 +1,6 @@
 import { type BackupError, MAX_BACKUP_SIZE_MB } from '@/app/backup/backupFile';
 import type { RestoreSummary } from '@/app/store/actions/backupActions';
-import { formatCount } from '@/app/text/formatQuantity';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 
 /** `unreadable`: the system could not hand the file over. */
 type FileError = BackupError | 'unreadable';
@@ -33,19 +33,10 @@ export const FILE_ERROR_TEXTS: Record<FileError, Outcome> = {
   },
 };
 
-/** `254 sleeps and 1 feed`. A count of zero is left out. */
-export function describeEntryCounts(sessionCount: number, feedCount: number): string {
-  const parts = [
-    sessionCount > 0 && formatCount(sessionCount, 'sleep'),
-    feedCount > 0 && formatCount(feedCount, 'feed'),
-  ];
-  return parts.filter(Boolean).join(' and ') || 'Nothing logged yet';
-}
-
 export function describeRestore({ sessionCount, feedCount, otherCount }: RestoreSummary): Outcome {
   const title = 'Backup restored';
   if (sessionCount + feedCount > 0) {
-    return { title, message: `${describeEntryCounts(sessionCount, feedCount)} came back.` };
+    return { title, message: `${formatRecordCounts(sessionCount, feedCount)} came back.` };
   }
   return otherCount > 0
     ? { title, message: 'This phone now has everything in the backup.' }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useShowToast } from '@/app/context/ToastContext';
 import { alignStart } from '@/app/domain/drafts/alignStart';
 import { getChangedFields } from '@/app/domain/drafts/getChangedFields';
 import { getDefaultTime } from '@/app/domain/drafts/getDefaultTime';
@@ -13,6 +12,7 @@ import type { BabyLog, SleepSession } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
 import type { SessionErrors } from '@/app/domain/validation/validateSession';
 import { useActions } from '@/app/hooks/useAppState';
+import { useDeleteSession } from '@/app/hooks/useDeleteSession';
 import { useFormSubmission } from '@/app/hooks/useFormSubmission';
 import { useUndoToast } from '@/app/hooks/useUndoToast';
 import type { StackRoutes } from '@/app/screens/routes';
@@ -35,7 +35,7 @@ export function useSessionForm(
   now: Instant,
 ): SessionForm {
   const actions = useActions();
-  const showToast = useShowToast();
+  const deleteSession = useDeleteSession();
   const showUndoToast = useUndoToast();
   const { errors, isSaved, clearErrors, submitForm } = useFormSubmission<SessionErrors>();
   const [session] = useState(() =>
@@ -49,11 +49,6 @@ export function useSessionForm(
   const [draft, setDraft] = useState(initialDraft);
   const changes = getChangedFields(initialDraft.fields, draft.fields);
 
-  const restoreSession = async (deleted: SleepSession): Promise<void> => {
-    const result = await actions.restoreSession(deleted);
-    if (!result.ok) showToast({ message: 'That sleep can’t come back while another is going on.' });
-  };
-
   return {
     session,
     draft,
@@ -65,19 +60,18 @@ export function useSessionForm(
       clearErrors();
     },
     saveDraft: () =>
-      submitForm(() => {
+      submitForm(async () => {
         const start = changes.start && alignStart(log.sessions, changes.start);
-        return session
-          ? actions.updateSession(session, { ...changes, start })
-          : actions.addSession(log.baby.id, {
-              ...draft.fields,
-              start: start ?? draft.fields.start,
-            });
+        if (session) return actions.updateSession(session, { ...changes, start });
+
+        const fields = { ...draft.fields, start: start ?? draft.fields.start };
+        const result = await actions.addSession(log.baby.id, fields);
+        if (result.ok) showUndoToast('Sleep saved', () => actions.deleteSession(result.value));
+        return result;
       }),
     deleteSession: (deleted) =>
       submitForm(async () => {
-        await actions.deleteSession(deleted);
-        showUndoToast('Sleep deleted', () => restoreSession(deleted));
+        await deleteSession(deleted);
         return { ok: true, value: deleted };
       }),
   };

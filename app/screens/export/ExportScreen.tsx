@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { LinkRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
@@ -7,6 +8,7 @@ import { Field } from '@/app/components/ui/Field';
 import { type Option, SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useFormLog } from '@/app/hooks/useFormLog';
+import { useIsBabyOnServer } from '@/app/hooks/useIsBabyOnServer';
 import { useNow } from '@/app/hooks/useNow';
 import { type ReportFormat, validateReportRequest } from '@/app/reports/reportFile';
 import {
@@ -14,9 +16,7 @@ import {
   type RangeChoice,
   resolveRangeChoice,
 } from '@/app/reports/reportRange';
-import { useIsBabyOnServer } from '@/app/screens/account/parts/useAccountQueries';
 import { useAppNavigation } from '@/app/screens/routes';
-import { HistoryLoading } from '@/app/screens/timeline/HistoryLoading';
 
 import { DateRangeField } from './DateRangeField';
 import { ShareLinkButton } from './links/ShareLinkButton';

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { getApiErrorCode } from '@/app/api/ApiError';
 import type { ReportLink } from '@/app/api/schemas';
+import { RequestSheet } from '@/app/components/RequestSheet';
 import { StackScreen } from '@/app/components/StackScreen';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useSync } from '@/app/hooks/useSync';
-import { RequestSheet } from '@/app/screens/account/parts/RequestSheet';
 
 import { LinkList } from './links/LinkList';
 

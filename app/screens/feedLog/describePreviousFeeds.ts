@@ -1,7 +1,7 @@
 import type { AmountUnit } from '@/app/domain/amounts';
 import type { PreviousFeeds } from '@/app/domain/drafts/feedDefaults';
-import { DAY_MS, getMinutesBetween, type Instant } from '@/app/domain/time';
-import { formatDuration } from '@/app/text/formatQuantity';
+import type { Instant } from '@/app/domain/time';
+import { formatTimeSince } from '@/app/text/formatRecords';
 import { type ClockFormat, formatRelativeDate, formatTime } from '@/app/text/formatTime';
 import { describeFeed } from '@/app/text/labels';
 
@@ -16,10 +16,7 @@ export function describePreviousFeeds(
   { lastFeed, lastSideFeed }: PreviousFeeds,
   { now, clockFormat, unit }: { now: Instant; clockFormat: ClockFormat; unit: AmountUnit },
 ): PreviousFeedsText {
-  const age =
-    now - lastFeed.time < DAY_MS
-      ? `${formatDuration(getMinutesBetween(lastFeed.time, now))} ago`
-      : formatRelativeDate(lastFeed.time, now);
+  const age = formatTimeSince(lastFeed.time, now) ?? formatRelativeDate(lastFeed.time, now);
   const side = lastSideFeed?.type === 'breastLeft' ? 'left' : 'right';
   return {
     summary: describeFeed(lastFeed, unit),

@@ -1,17 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { Text } from '@/app/components/ui/Text';
-import { useServices } from '@/app/context/RuntimeContext';
 import { PaletteScope, useTheme } from '@/app/context/ThemeContext';
-import { useShowToast } from '@/app/context/ToastContext';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useAmountUnit, useClockFormat } from '@/app/hooks/useFormats';
 import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
+import { useShareText } from '@/app/hooks/useShareText';
 import { FORECAST_NOTE } from '@/app/text/describeForecast';
 import { HIGH_CONTRAST_PALETTES } from '@/app/theme/highContrastPalettes';
 
@@ -29,21 +27,20 @@ export function HandoffScreen(): ReactElement {
   const clockFormat = useClockFormat();
   const amountUnit = useAmountUnit();
   const { colorScheme } = useTheme();
-  const { textSharing } = useServices();
-  const showToast = useShowToast();
+  const shareText = useShareText();
 
   const handoff = describeHandoff(log, { now, clockFormat, amountUnit });
-  const { mutate: sendMessage } = useMutation({
-    mutationFn: () => textSharing.shareText(formatHandoffMessage(handoff, note)),
-    onError: () => showToast({ message: 'Sharing didn’t open. You can try again.' }),
-  });
 
   return (
     <PaletteScope colorScheme={colorScheme} palette={HIGH_CONTRAST_PALETTES[colorScheme]}>
       <StackScreen
         title="Handoff"
         footer={
-          <Button icon="chatbubble-outline" label="Send as a message" onPress={sendMessage} />
+          <Button
+            icon="chatbubble-outline"
+            label="Send as a message"
+            onPress={() => shareText(formatHandoffMessage(handoff, note))}
+          />
         }
       >
         <View className="gap-3">

@@ -1,30 +1,24 @@
 import type { AmountUnit } from '@/app/domain/amounts';
 import { getDurationMin } from '@/app/domain/intervals';
 import { getSessionsStartingIn } from '@/app/domain/logQueries';
-import type { BabyLog, SleepKind, SleepSession } from '@/app/domain/records';
+import {
+  type BabyLog,
+  isClosedSession,
+  type SleepKind,
+  type SleepSession,
+} from '@/app/domain/records';
 import { computeDayForecast } from '@/app/domain/suggestions/dayForecast';
 import {
   getHistoryPeriod,
   getLastEndedSession,
   getLastFeed,
 } from '@/app/domain/suggestions/history';
-import {
-  addCalendarDays,
-  DAY_MS,
-  getDayStart,
-  getMinutesBetween,
-  type Instant,
-} from '@/app/domain/time';
+import { addCalendarDays, getDayStart, type Instant } from '@/app/domain/time';
 import { describeAge } from '@/app/text/describeAge';
 import { describeForecastEntry } from '@/app/text/describeForecast';
-import { formatElapsed } from '@/app/text/describeGuidance';
 import { formatDuration } from '@/app/text/formatQuantity';
-import {
-  type ClockFormat,
-  formatRelativeDate,
-  formatTime,
-  formatTimeRange,
-} from '@/app/text/formatTime';
+import { formatSessionTimes, formatTimeSince } from '@/app/text/formatRecords';
+import { type ClockFormat, formatRelativeDate, formatTime } from '@/app/text/formatTime';
 import { describeFeed } from '@/app/text/labels';
 
 import { describeHandoffGuidance, type HandoffGuidanceText } from './describeHandoffGuidance';
@@ -73,25 +67,14 @@ function describeEvent(
   return {
     time: formatTime(time, clockFormat),
     date: time < getDayStart(now) ? formatRelativeDate(time, now) : null,
-    elapsed: now - time < DAY_MS ? `${formatElapsed(time, now)} ago` : null,
+    elapsed: formatTimeSince(time, now),
     detail,
   };
 }
 
-function describeNap(
-  { id, kind, start, end }: SleepSession,
-  clockFormat: ClockFormat,
-): SleepRowText {
-  if (end === null) {
-    return {
-      key: id,
-      kind,
-      text: `Since ${formatTime(start, clockFormat)}`,
-      duration: 'still asleep',
-    };
-  }
-  const duration = formatDuration(getMinutesBetween(start, end));
-  return { key: id, kind, text: formatTimeRange({ start, end }, clockFormat), duration };
+function describeNap(nap: SleepSession, clockFormat: ClockFormat): SleepRowText {
+  const duration = isClosedSession(nap) ? formatDuration(getDurationMin(nap)) : 'still asleep';
+  return { key: nap.id, kind: nap.kind, text: formatSessionTimes(nap, clockFormat), duration };
 }
 
 function describeNapsToday(log: BabyLog, { now, clockFormat }: HandoffOptions): SleepRowText[] {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Legend, LegendItem } from '@/app/components/chart/Legend';
 import { HeroFigure } from '@/app/components/HeroFigure';
 import { Card } from '@/app/components/ui/Card';
 import { Text } from '@/app/components/ui/Text';
@@ -13,6 +14,7 @@ import { RangeTrack } from './RangeTrack';
 
 const AXIS_STEP_MIN = 30;
 const AXIS_PADDING_MIN = 10;
+const BAND_SWATCH = 'h-2.5 w-4 rounded-full border-[1.5px]';
 
 function getAxis({ range, baseline, gapsMin }: Explanation): DurationRange {
   const lowMin = Math.min(range.lowMin, baseline.lowMin, ...gapsMin) - AXIS_PADDING_MIN;
@@ -21,23 +23,6 @@ function getAxis({ range, baseline, gapsMin }: Explanation): DurationRange {
     lowMin: Math.max(0, Math.floor(lowMin / AXIS_STEP_MIN) * AXIS_STEP_MIN),
     highMin: Math.ceil(highMin / AXIS_STEP_MIN) * AXIS_STEP_MIN,
   };
-}
-
-function LegendItem({
-  label,
-  markClassName,
-}: {
-  label: string;
-  markClassName: string;
-}): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`rounded-full ${markClassName}`} />
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 interface CurrentRangeCardProps {
@@ -79,14 +64,16 @@ export function CurrentRangeCard({ name, explanation }: CurrentRangeCardProps): 
             {axis.highMin} min
           </Text>
         </View>
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1 pt-1">
-          <LegendItem label="Range" markClassName="h-2.5 w-4 border-[1.5px] border-accentText" />
+        <Legend className="pt-1">
+          <LegendItem label="Range" swatchClassName={`${BAND_SWATCH} border-accentText`} />
           <LegendItem
             label="Typical for this age"
-            markClassName="h-2.5 w-4 border-[1.5px] border-status"
+            swatchClassName={`${BAND_SWATCH} border-status`}
           />
-          {gapsMin.length > 0 && <LegendItem label="Naps" markClassName="h-2 w-2 bg-nap" />}
-        </View>
+          {gapsMin.length > 0 && (
+            <LegendItem label="Naps" swatchClassName="h-2 w-2 rounded-full bg-nap" />
+          )}
+        </Legend>
       </View>
     </Card>
   );

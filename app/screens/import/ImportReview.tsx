@@ -7,8 +7,9 @@ import type { Baby } from '@/app/domain/records';
 import { useActions } from '@/app/hooks/useAppState';
 import { useSave } from '@/app/hooks/useSave';
 import type { ImportPreview } from '@/app/import/previewImport';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 
-import { describeEmptyPreview, describeRecordCounts } from './describePreview';
+import { describeEmptyPreview } from './describePreview';
 import { PreviewStep } from './PreviewStep';
 import { ProblemStep } from './ProblemStep';
 import { ProgressStep } from './ProgressStep';
@@ -57,7 +58,7 @@ export function ImportReview({
     );
   }
   if (saving.isPending) {
-    const message = describeRecordCounts(preview.sessions.length, preview.feeds.length);
+    const message = formatRecordCounts(preview.sessions.length, preview.feeds.length);
     return <ProgressStep title="Importing" message={message} fraction={savedFraction} />;
   }
   if (saving.isSuccess) {

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Text } from '@/app/components/ui/Text';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import type { ImportedSession } from '@/app/import/importedRecords';
 import { formatCount } from '@/app/text/formatQuantity';
+import { formatDayAndMonth } from '@/app/text/formatSummary';
 
 import { getLastDays } from './getLastDays';
 
@@ -36,7 +36,7 @@ export function LastDaysChart({
       {days.map(({ dayStart, blocks }) => (
         <View key={dayStart} className="flex-row items-center">
           <Text variant="caption" tone="muted" className="w-[22%]">
-            {format(dayStart, 'd MMM')}
+            {formatDayAndMonth(dayStart)}
           </Text>
           <View className="h-3.5 flex-1 overflow-hidden rounded bg-inset">
             {blocks.map(({ kind, left, right }) => (

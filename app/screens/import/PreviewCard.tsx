@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Legend, LegendItem } from '@/app/components/chart/Legend';
 import { Card } from '@/app/components/ui/Card';
 import { Text } from '@/app/components/ui/Text';
+import { parseCalendarDate } from '@/app/domain/time';
 import type { DateSpan, ImportPreview } from '@/app/import/previewImport';
 import { formatCount } from '@/app/text/formatQuantity';
+import { formatDayRangeWithYear } from '@/app/text/formatSummary';
 
-import { describeDateSpan } from './describePreview';
 import { LastDaysChart } from './LastDaysChart';
-
-function LegendItem({ fill, text }: { fill: string; text: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`h-2.5 w-2.5 rounded-full ${fill}`} />
-      <Text variant="strong">{text}</Text>
-    </View>
-  );
-}
 
 interface PreviewCardProps {
   preview: ImportPreview;
@@ -29,7 +22,7 @@ export function PreviewCard({ preview, dateSpan, babyName }: PreviewCardProps): 
   const napCount = sessions.filter((session) => session.kind === 'nap').length;
   const hasSessions = sessions.length > 0;
   return (
-    <Card className="gap-4 p-5">
+    <Card className="gap-4 p-4">
       <View className="gap-0.5">
         <Text variant="label" tone="muted">
           {preview.formatName} file for {babyName}
@@ -41,19 +34,25 @@ export function PreviewCard({ preview, dateSpan, babyName }: PreviewCardProps): 
           <Text variant="figure">and {formatCount(feeds.length, 'feed')}</Text>
         )}
         <Text tone="muted" className="pt-1">
-          {describeDateSpan(dateSpan)}
+          {formatDayRangeWithYear({
+            firstDay: parseCalendarDate(dateSpan.first),
+            lastDay: parseCalendarDate(dateSpan.last),
+          })}
         </Text>
       </View>
       {hasSessions && (
         <View className="gap-3 border-t border-divider pt-4">
           <LastDaysChart sessions={sessions} />
-          <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-            <LegendItem fill="bg-nap" text={formatCount(napCount, 'nap')} />
+          <Legend>
             <LegendItem
-              fill="bg-night"
-              text={formatCount(sessions.length - napCount, 'night sleep')}
+              label={formatCount(sessions.length - napCount, 'night sleep')}
+              swatchClassName="h-2.5 w-2.5 rounded-[3px] bg-night"
             />
-          </View>
+            <LegendItem
+              label={formatCount(napCount, 'nap')}
+              swatchClassName="h-2.5 w-2.5 rounded-[3px] bg-nap"
+            />
+          </Legend>
         </View>
       )}
       {mergedRowCount > 0 && (

@@ -5,8 +5,8 @@ import { Notice } from '@/app/components/Notice';
 import { Button } from '@/app/components/ui/Button';
 import type { Baby } from '@/app/domain/records';
 import type { DateSpan, ImportPreview } from '@/app/import/previewImport';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 
-import { describeRecordCounts } from './describePreview';
 import { PreviewCard } from './PreviewCard';
 import { SkippedRowsSection } from './SkippedRowsSection';
 import { StepFrame } from './StepFrame';
@@ -28,7 +28,7 @@ export function PreviewStep({
   onImport,
   onCancel,
 }: PreviewStepProps): ReactElement {
-  const countText = describeRecordCounts(preview.sessions.length, preview.feeds.length);
+  const countText = formatRecordCounts(preview.sessions.length, preview.feeds.length);
   const footer = (
     <View className="flex-row gap-2.5">
       <Button variant="secondary" label="Cancel" onPress={onCancel} />

@@ -8,8 +8,8 @@ import { useActions } from '@/app/hooks/useAppState';
 import { useSave } from '@/app/hooks/useSave';
 import { useAppNavigation } from '@/app/screens/routes';
 import type { ImportReceipt } from '@/app/store/actions/importActions';
+import { formatRecordCounts } from '@/app/text/formatRecords';
 
-import { describeRecordCounts } from './describePreview';
 import { StepFrame } from './StepFrame';
 
 interface ResultStepProps {
@@ -31,7 +31,7 @@ export function ResultStep({ receipt, babyName, onUndone }: ResultStepProps): Re
     },
   });
 
-  const countText = describeRecordCounts(receipt.sessionIds.length, receipt.feedIds.length);
+  const countText = formatRecordCounts(receipt.sessionIds.length, receipt.feedIds.length);
   const message = `Added to ${babyName}’s log:\n${countText}`;
   const footer = (
     <>

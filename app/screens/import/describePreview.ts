@@ -1,37 +1,14 @@
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-
 import { getSum } from '@/app/domain/statistics';
-import { parseCalendarDate } from '@/app/domain/time';
 import type { ProblemText } from '@/app/import/describeImport';
 import type { LabelCount } from '@/app/import/groupRows';
 import type { SkippedRow, SkipReason } from '@/app/import/importedRecords';
-import type { DateSpan } from '@/app/import/previewImport';
 import { formatCount } from '@/app/text/formatQuantity';
-import { formatLongDate } from '@/app/text/formatTime';
 
 const NAMED_ACTIVITY_COUNT = 3;
 
 export interface SkipGroup {
   reason: SkipReason;
   rows: SkippedRow[];
-}
-
-/** `2 sleeps and 1 feed`, `2 sleeps` or `1 feed`. */
-export function describeRecordCounts(sessionCount: number, feedCount: number): string {
-  const sleeps = formatCount(sessionCount, 'sleep');
-  const feeds = formatCount(feedCount, 'feed');
-  if (feedCount === 0) return sleeps;
-  return sessionCount === 0 ? feeds : `${sleeps} and ${feeds}`;
-}
-
-/** Always names the year, so that a wrong date order shows before anything is saved. */
-export function describeDateSpan(span: DateSpan): string {
-  const first = parseCalendarDate(span.first);
-  const last = parseCalendarDate(span.last);
-  if (first === last) return formatLongDate(first);
-  const firstText = format(first, isSameYear(first, last) ? 'd MMM' : 'd MMM yyyy');
-  return `${firstText} – ${format(last, 'd MMM yyyy')}`;
 }
 
 /** `274 rows: Diaper, Growth, Meds and 2 more`. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { TabScreen } from '@/app/components/TabScreen';
 import { PillButton } from '@/app/components/ui/PillButton';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
 import { useAppNavigation } from '@/app/screens/routes';
-import { HistoryLoading } from '@/app/screens/timeline/HistoryLoading';
 
 import { EmptyInsights } from './EmptyInsights';
 import { InsightsContent } from './InsightsContent';

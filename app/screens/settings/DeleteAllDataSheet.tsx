@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { SwitchRow } from '@/app/components/ListRow';
 import { Notice } from '@/app/components/Notice';
+import { RequestSheet } from '@/app/components/RequestSheet';
 import { useRuntime } from '@/app/context/RuntimeContext';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useIsSignedIn } from '@/app/hooks/useSync';
-import { RequestSheet } from '@/app/screens/account/parts/RequestSheet';
 
 import { describeServerCopy } from './describeServerCopy';
 

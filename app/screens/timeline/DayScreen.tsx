@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/app/domain/time';
@@ -12,7 +13,6 @@ import type { ScreenProps } from '@/app/screens/routes';
 import { formatRelativeDate } from '@/app/text/formatTime';
 
 import { DayContent } from './day/DayContent';
-import { HistoryLoading } from './HistoryLoading';
 import { Pager } from './Pager';
 import { useHistoryStatus } from './useHistoryStatus';
 

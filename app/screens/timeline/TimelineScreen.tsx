@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { TabScreen } from '@/app/components/TabScreen';
 import { PillButton } from '@/app/components/ui/PillButton';
 import { toCalendarDate } from '@/app/domain/time';
@@ -12,7 +13,6 @@ import {
 import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
 
-import { HistoryLoading } from './HistoryLoading';
 import { OverlapReview } from './overlap/OverlapReview';
 import { Pager } from './Pager';
 import { useHistoryStatus } from './useHistoryStatus';

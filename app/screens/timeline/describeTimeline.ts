@@ -1,12 +1,11 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import type { SleepSession } from '@/app/domain/records';
 import { DAY_MS, getDayStart, HOUR_MS, type Instant } from '@/app/domain/time';
 import type { TimelineDay } from '@/app/domain/timeline/timelineDay';
 import type { TimelineWeek } from '@/app/domain/timeline/timelineWeek';
 import { formatCount, formatDuration } from '@/app/text/formatQuantity';
-import { type ClockFormat, formatTime, formatTimeRange } from '@/app/text/formatTime';
+import type { ClockFormat } from '@/app/text/formatTime';
 
 export const AXIS_LABELS: Record<ClockFormat, string[]> = {
   '24h': ['00', '06', '12', '18', '24'],
@@ -51,14 +50,4 @@ export function describeDayAloud(day: TimelineDay, now: Instant): string {
     day.feeds.length > 0 && formatCount(day.feeds.length, 'feed'),
   ].filter(Boolean);
   return `${name}: ${figures.join(', ') || 'nothing logged'}`;
-}
-
-/** `13:05 – 13:45`, or `Since 13:05` while the session is open. */
-export function formatSessionTimes(
-  { start, end }: Pick<SleepSession, 'start' | 'end'>,
-  clockFormat: ClockFormat,
-): string {
-  return end === null
-    ? `Since ${formatTime(start, clockFormat)}`
-    : formatTimeRange({ start, end }, clockFormat);
 }

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import type { Member } from '@/app/api/schemas';
 import { Avatar } from '@/app/components/Avatar';
+import { RequestSheet } from '@/app/components/RequestSheet';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { Text } from '@/app/components/ui/Text';
 import { useAppState } from '@/app/hooks/useAppState';
 import { formatLongDate } from '@/app/text/formatTime';
 
-import { RequestSheet } from '../parts/RequestSheet';
 
 const ROLE_LABELS = { owner: 'Owner', partner: 'Partner' };
 

@@ -6,10 +6,10 @@ import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { FieldError } from '@/app/components/ui/FieldError';
-import { useServices } from '@/app/context/RuntimeContext';
 import type { Baby } from '@/app/domain/records';
 import { SECOND_MS } from '@/app/domain/time';
 import { useAppState } from '@/app/hooks/useAppState';
+import { useShareText } from '@/app/hooks/useShareText';
 import { useSync } from '@/app/hooks/useSync';
 
 import { InviteCard } from './InviteCard';
@@ -25,7 +25,7 @@ const MEMBER_POLL_INTERVAL_MS = 4 * SECOND_MS;
 
 export function SharedLogView({ baby }: { baby: Baby }): ReactElement {
   const { api, sharing } = useSync();
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   useRefreshedShares();
   const isOwner = useAppState((state) => state.shares[baby.id]?.role === 'owner');
   const request = useMutation({ mutationFn: () => api.createInvite(baby.id) });
@@ -40,7 +40,7 @@ export function SharedLogView({ baby }: { baby: Baby }): ReactElement {
     <Button
       icon="share-outline"
       label="Send invite"
-      onPress={() => textSharing.shareText(formatInvitation(baby.name, invite.code))}
+      onPress={() => shareText(formatInvitation(baby.name, invite.code))}
     />
   ) : (
     <>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/app/components/EmptyState';
+import { ProgressState } from '@/app/components/ProgressState';
 import { Button } from '@/app/components/ui/Button';
 import { useSync, useSyncStatus } from '@/app/hooks/useSync';
 import { isActionRequired } from '@/app/sync/babySyncStatus';
 import { formatEntryCount } from '@/app/sync/describeSyncStatus';
 
-import { ProgressState } from './ProgressState';
 
 /** Shown while a baby has a share on this phone but its profile has not arrived. */
 export function DownloadState({ babyId }: { babyId: string }): ReactElement {

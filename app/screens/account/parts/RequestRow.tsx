@@ -1,8 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { LinkRow } from '@/app/components/ListRow';
-
-import { RequestSheet, type RequestSheetProps } from './RequestSheet';
+import { RequestSheet, type RequestSheetProps } from '@/app/components/RequestSheet';
 
 interface RequestRowProps extends Omit<ComponentProps<typeof LinkRow>, 'onPress'> {
   sheet: Omit<RequestSheetProps, 'onClose'>;

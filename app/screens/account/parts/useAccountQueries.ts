@@ -3,16 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Member, SharedBaby } from '@/app/api/schemas';
 import { useAppState } from '@/app/hooks/useAppState';
+import { useIsBabyOnServer } from '@/app/hooks/useIsBabyOnServer';
 import { useIsSignedIn, useSync } from '@/app/hooks/useSync';
-import { getSyncedBabyIds, isBabySyncOn, isSyncOn } from '@/app/sync/syncSelectors';
-
-/** Whether the baby syncs and the server has answered for it at least once. */
-export function useIsBabyOnServer(babyId: string): boolean {
-  const hasCursor = useAppState(
-    (state) => isBabySyncOn(state, babyId) && state.shares[babyId]?.cursor !== null,
-  );
-  return useIsSignedIn() && hasCursor;
-}
+import { getSyncedBabyIds, isSyncOn } from '@/app/sync/syncSelectors';
 
 export function useMembers(babyId: string, refetchIntervalMs?: number): UseQueryResult<Member[]> {
   const { api } = useSync();

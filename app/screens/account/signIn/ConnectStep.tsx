@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { describeRequestError } from '@/app/api/describeRequestError';
 import { EmptyState } from '@/app/components/EmptyState';
+import { ProgressState } from '@/app/components/ProgressState';
 import { Button } from '@/app/components/ui/Button';
 import type { BabyProfile } from '@/app/domain/validation/validateBabyProfile';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/app/screens/routes';
 
 import { EmptyAccountState } from './EmptyAccountState';
 import { DownloadState } from '../parts/DownloadState';
-import { ProgressState } from '../parts/ProgressState';
 
 function isSameBaby(first: BabyProfile, second: BabyProfile): boolean {
   const normalizeName = ({ name }: BabyProfile): string => name.trim().toLowerCase();

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { RequestSheet } from '@/app/components/RequestSheet';
 import { Field } from '@/app/components/ui/Field';
 import type { StorageMode } from '@/app/domain/settings';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
@@ -7,7 +8,6 @@ import { useIsSignedIn, useSync } from '@/app/hooks/useSync';
 import { useAppNavigation } from '@/app/screens/routes';
 
 import { describeUpload } from '../parts/describeUpload';
-import { RequestSheet } from '../parts/RequestSheet';
 import { StorageModeOptions } from '../parts/StorageModeOptions';
 
 export function StorageModeSection(): ReactElement {

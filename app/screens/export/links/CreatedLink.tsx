@@ -5,8 +5,8 @@ import type { ReportLink } from '@/app/api/schemas';
 import { InfoRow } from '@/app/components/ListRow';
 import { Button } from '@/app/components/ui/Button';
 import { Text } from '@/app/components/ui/Text';
-import { useServices } from '@/app/context/RuntimeContext';
 import { useClockFormat } from '@/app/hooks/useFormats';
+import { useShareText } from '@/app/hooks/useShareText';
 
 import { FORMAT_ICONS } from '../reportLabels';
 import { describeLink } from './describeLink';
@@ -18,7 +18,7 @@ interface CreatedLinkProps {
 }
 
 export function CreatedLink({ link, babyName, onDone }: CreatedLinkProps): ReactElement {
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   const { title, expiry, message } = describeLink(link, babyName, useClockFormat());
   return (
     <>
@@ -31,11 +31,7 @@ export function CreatedLink({ link, babyName, onDone }: CreatedLinkProps): React
         </View>
       </View>
       <View className="gap-2.5">
-        <Button
-          icon="share-outline"
-          label="Send link"
-          onPress={() => textSharing.shareText(message)}
-        />
+        <Button icon="share-outline" label="Send link" onPress={() => shareText(message)} />
         <Button variant="secondary" label="Done" onPress={onDone} />
       </View>
     </>

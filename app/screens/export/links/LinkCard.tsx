@@ -5,8 +5,8 @@ import type { ReportLink } from '@/app/api/schemas';
 import { InfoRow } from '@/app/components/ListRow';
 import { Card } from '@/app/components/ui/Card';
 import { PillButton } from '@/app/components/ui/PillButton';
-import { useServices } from '@/app/context/RuntimeContext';
 import { useClockFormat } from '@/app/hooks/useFormats';
+import { useShareText } from '@/app/hooks/useShareText';
 
 import { FORMAT_ICONS } from '../reportLabels';
 import { describeLink } from './describeLink';
@@ -18,7 +18,7 @@ interface LinkCardProps {
 }
 
 export function LinkCard({ link, babyName, onRevoke }: LinkCardProps): ReactElement {
-  const { textSharing } = useServices();
+  const shareText = useShareText();
   const { title, expiry, message } = describeLink(link, babyName, useClockFormat());
   return (
     <Card className="gap-1 px-4 pb-4 pt-1.5">
@@ -28,7 +28,7 @@ export function LinkCard({ link, babyName, onRevoke }: LinkCardProps): ReactElem
           icon="share-outline"
           label="Send"
           spokenLabel={`Send ${title}`}
-          onPress={() => textSharing.shareText(message)}
+          onPress={() => shareText(message)}
           className="flex-1"
         />
         <PillButton

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { describeRequestError } from '@/app/api/describeRequestError';
 import type { ReportLink } from '@/app/api/schemas';
 import { EmptyState } from '@/app/components/EmptyState';
+import { ProgressState } from '@/app/components/ProgressState';
 import { Button } from '@/app/components/ui/Button';
 import { Text } from '@/app/components/ui/Text';
-import { ProgressState } from '@/app/screens/account/parts/ProgressState';
 import { useAppNavigation } from '@/app/screens/routes';
 
 import { LinkCard } from './LinkCard';

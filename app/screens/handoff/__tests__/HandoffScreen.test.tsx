@@ -11,26 +11,26 @@ async function openHandoff(options) {
   return app;
 }
 
-it('stays current as time passes', async () => {
+test('stays current as time passes', async () => {
   const app = await openHandoff({ now: '10:30', sessions: [buildSleepSession('09:00', '10:00')] });
   await app.setTime('11:20');
   expect(screen.getByText('Open now')).toBeOnTheScreen();
   expect(screen.getByText('1 h 20 m ago')).toBeOnTheScreen();
 });
 
-it('lists the rest of today', async () => {
+test('lists the rest of today', async () => {
   await openHandoff({ now: '08:00', sessions: buildRegularDays(7) });
   expect(screen.getByText('Nap around 12:30')).toBeOnTheScreen();
   expect(screen.getByText('Bedtime around 19:30')).toBeOnTheScreen();
 });
 
-it('shows a range when nothing is logged', async () => {
+test('shows a range when nothing is logged', async () => {
   await openHandoff();
   expect(screen.getByText('75–120 min')).toBeOnTheScreen();
   expect(screen.getAllByText('Not logged')).toHaveLength(2);
 });
 
-it('sends the selected twin’s summary and note to the share sheet', async () => {
+test('sends the selected twin’s summary and note to the share sheet', async () => {
   const twin = buildBaby({ id: '00000000-0000-4000-8000-000000000002', name: 'Theo' });
   const { services } = await openHandoff({
     babies: [buildBaby(), twin],
@@ -45,7 +45,7 @@ it('sends the selected twin’s summary and note to the share sheet', async () =
   ]);
 });
 
-it('says when the share sheet fails to open', async () => {
+test('says when the share sheet fails to open', async () => {
   const textSharing = { shareText: () => Promise.reject(new Error('no activity')) };
   await openHandoff({ services: { textSharing } });
   await pressButton('Send as a message');

@@ -17,7 +17,7 @@ const adaptiveBaby = buildBaby({ birthDate: '2026-07-01', recommendationModel: '
 const firstStretch = buildSleepSession('19:30', '22:00', { kind: 'night' });
 
 describe('today’s naps', () => {
-  it.each(['America/New_York', 'Pacific/Honolulu', 'Asia/Tokyo', 'Pacific/Kiritimati'])(
+  test.each(['America/New_York', 'Pacific/Honolulu', 'Asia/Tokyo', 'Pacific/Kiritimati'])(
     'follow the local date in %s',
     (timeZone) => {
       setTimeZone(timeZone);
@@ -29,7 +29,7 @@ describe('today’s naps', () => {
     },
   );
 
-  it('include a running nap and no nights', () => {
+  test('include a running nap and no nights', () => {
     const sessions = [
       buildSleepSession('02:00', '07:00', { kind: 'night' }),
       buildSleepSession('09:00', null),
@@ -41,7 +41,7 @@ describe('today’s naps', () => {
 });
 
 describe('a night waking', () => {
-  it('gives the range as a duration after the morning wake', () => {
+  test('gives the range as a duration after the morning wake', () => {
     expect(getHandoff('22:10', { sessions: [firstStretch] }).guidance).toMatchObject({
       headline: 'Awake for 10 min',
       subheading: 'Night waking · 2 h 30 m slept so far',
@@ -50,31 +50,31 @@ describe('a night waking', () => {
     });
   });
 
-  it('takes the adaptive range from the mornings', () => {
+  test('takes the adaptive range from the mornings', () => {
     const log = { baby: adaptiveBaby, sessions: [...buildRegularDays(7), firstStretch] };
     expect(getHandoff('22:10', log).guidance.value).toBe('111–141 min');
   });
 });
 
-it('says that a session open beyond 16 h may have ended', () => {
+test('says that a session open beyond 16 h may have ended', () => {
   const { guidance } = getHandoff('2027-01-10 07:00', {
     sessions: [buildSleepSession('13:00', null)],
   });
   expect(guidance.hint).toBe('The end of this sleep may not have been logged');
 });
 
-it('dates a feed that is over 24 h old', () => {
+test('dates a feed that is over 24 h old', () => {
   const { lastFeed } = getHandoff('12:00', { feeds: [buildFeed('2027-01-07 18:00')] });
   expect(lastFeed).toEqual({ time: '18:00', date: 'Thu 7 Jan', elapsed: null, detail: 'Bottle' });
 });
 
-it('shows a feed from a fast clock without negative time', () => {
+test('shows a feed from a fast clock without negative time', () => {
   const { lastFeed } = getHandoff('12:00', { feeds: [buildFeed('08:00'), buildFeed('12:04')] });
-  expect(lastFeed).toMatchObject({ time: '12:04', elapsed: '0 min ago' });
+  expect(lastFeed).toMatchObject({ time: '12:04', elapsed: 'Just now' });
 });
 
 describe('formatHandoffMessage', () => {
-  it('writes every part with clock times', () => {
+  test('writes every part with clock times', () => {
     const handoff = getHandoff('10:30', {
       baby: adaptiveBaby,
       sessions: [...buildRegularDays(7), buildSleepSession('09:00', '10:00')],
@@ -98,13 +98,13 @@ describe('formatHandoffMessage', () => {
     ]);
   });
 
-  it('writes only the range when nothing is logged', () => {
+  test('writes only the range when nothing is logged', () => {
     expect(formatHandoffMessage(getHandoff('10:30'), '')).toBe(
       'Mila, as of 10:30\nNext nap: 75–120 min after waking',
     );
   });
 
-  it.each([
+  test.each([
     ['09:30', [buildSleepSession('09:00', null)], 'Asleep since 09:00'],
     ['14:00', [buildSleepSession('09:00', '10:00')], 'Next nap: 11:15 – 12:00 (passed)'],
     ['22:10', [firstStretch], 'First nap: 75–120 min after the morning wake'],

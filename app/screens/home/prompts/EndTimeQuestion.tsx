@@ -5,10 +5,10 @@ import { getProposedEnd } from '@/app/domain/openSession';
 import type { SleepSession } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
 import { useActions } from '@/app/hooks/useAppState';
+import { useDeleteSession } from '@/app/hooks/useDeleteSession';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useSave } from '@/app/hooks/useSave';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
-import { useUndoToast } from '@/app/hooks/useUndoToast';
 import { formatTime } from '@/app/text/formatTime';
 
 import { describeSessionStart } from '../describeSessionStart';
@@ -32,16 +32,10 @@ export function EndTimeQuestion({
   const clockFormat = useClockFormat();
   const actions = useActions();
   const save = useSave();
-  const showUndoToast = useUndoToast();
+  const deleteSession = useDeleteSession();
   const { errorMessage, saveEdit } = useSessionEdit();
   const usualEnd = getProposedEnd(useSelectedLog().sessions, session);
   const end = usualEnd !== null && usualEnd <= latestEnd ? usualEnd : null;
-
-  const deleteSession = (): Promise<void> =>
-    save(async () => {
-      await actions.deleteSession(session);
-      showUndoToast('Sleep deleted', () => actions.restoreSession(session));
-    });
 
   return (
     <QuestionCard
@@ -58,7 +52,11 @@ export function EndTimeQuestion({
         />
       )}
       <ChooseEndButton label="Choose a time" session={session} />
-      <PillButton label="Delete it" onPress={deleteSession} className="grow" />
+      <PillButton
+        label="Delete it"
+        onPress={() => save(() => deleteSession(session))}
+        className="grow"
+      />
     </QuestionCard>
   );
 }

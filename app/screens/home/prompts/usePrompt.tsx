@@ -6,15 +6,22 @@ import type { GuidanceState } from '@/app/domain/suggestions/guidanceState';
 import type { Instant } from '@/app/domain/time';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useSyncStatus } from '@/app/hooks/useSync';
+import { useAppNavigation } from '@/app/screens/routes';
 import { getEndConflict } from '@/app/store/selectors';
 import { isActionRequired } from '@/app/sync/babySyncStatus';
 import { describeSyncStatus } from '@/app/sync/describeSyncStatus';
 
-import { AddSleepPrompt } from './AddSleepPrompt';
 import { EndConflictPrompt } from './EndConflictPrompt';
 import { LongNapPrompt } from './LongNapPrompt';
+import { PromptRow } from './PromptRow';
 import { QuarantinePrompt } from './QuarantinePrompt';
-import { SyncPrompt } from './SyncPrompt';
+
+/** Null unless a sleep is probably missing from the log. */
+function getAddSleepLabel(guidance: GuidanceState): string | null {
+  if (guidance.type === 'asleep') return null;
+  if (guidance.type === 'noRecentWake') return 'Add the last sleep';
+  return guidance.phase === 'passed' ? 'Add a sleep that isn’t logged' : null;
+}
 
 /** The guidance card has room for one prompt: the first of these that applies. */
 export function usePrompt(
@@ -22,6 +29,7 @@ export function usePrompt(
   guidance: GuidanceState,
   now: Instant,
 ): ReactElement | null {
+  const { navigate } = useAppNavigation();
   const conflict = useAppState((state) => getEndConflict(state, baby.id));
   const hasNewQuarantine = useAppState(
     (state) => state.quarantinedCount > state.settings.acknowledgedQuarantineCount,
@@ -34,10 +42,17 @@ export function usePrompt(
   if (openSession && isLongOpenNap(openSession, now))
     return <LongNapPrompt session={openSession} />;
   if (isActionRequired(syncStatus) || syncStatus.type === 'downloading') {
-    return <SyncPrompt label={describeSyncStatus(syncStatus, baby.name, now).title} />;
+    const { title } = describeSyncStatus(syncStatus, baby.name, now);
+    return <PromptRow icon="cloud-outline" label={title} onPress={() => navigate('Storage')} />;
   }
-  if (guidance.type === 'noRecentWake') return <AddSleepPrompt label="Add the last sleep" />;
-  if (guidance.type !== 'asleep' && guidance.phase === 'passed')
-    return <AddSleepPrompt label="Add a sleep that isn’t logged" />;
-  return null;
+
+  const label = getAddSleepLabel(guidance);
+  if (label === null) return null;
+  return (
+    <PromptRow
+      icon="add-circle-outline"
+      label={label}
+      onPress={() => navigate('EditSession', {})}
+    />
+  );
 }

@@ -10,19 +10,19 @@ async function openHowItWorks(gapsMin) {
   await pressButton('How it works');
 }
 
-it('charts the baby’s own numbers, with a spoken summary', async () => {
+test('charts the baby’s own numbers, with a spoken summary', async () => {
   await openHowItWorks(Array(9).fill(90));
   const name =
     'Chart: a range of 83–103 min from 9 recent naps. Typical for this age is 75–120 min.';
   expect(screen.getByRole('img', { name })).toBeOnTheScreen();
 });
 
-it('says that Napling is neither sleep training nor medical advice', async () => {
+test('says that Napling is neither sleep training nor medical advice', async () => {
   await openHowItWorks([]);
   expect(screen.getByText(/neither sleep training nor medical advice/)).toBeOnTheScreen();
 });
 
-it('leads from the clamp note to the switch that lifts the clamp', async () => {
+test('leads from the clamp note to the switch that lifts the clamp', async () => {
   await openHowItWorks(Array(9).fill(200));
   await pressButton('Suggestion settings');
   expect(screen.getByRole('switch', { name: 'Follow your baby’s own rhythm' })).toBeOnTheScreen();

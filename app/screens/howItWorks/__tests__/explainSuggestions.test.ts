@@ -10,27 +10,27 @@ function getExplanation(sessions, babyOverrides) {
   return explainSuggestions(log, parseTime('10:30'), '24h');
 }
 
-it('says when the age is adjusted', () => {
+test('says when the age is adjusted', () => {
   expect(getExplanation([], { premature: true, gestationalWeeks: 32 }).ageText).toBe(
     'Babies of Mila’s adjusted age, counted from the due date, are typically awake for 60–90 min before a nap.',
   );
 });
 
-it('names the usual bedtime', () => {
+test('names the usual bedtime', () => {
   expect(getExplanation(buildRegularDays(3)).bedtimeText).toContain('around 19:30');
 });
 
-it('has no clamp note for a range inside its bounds', () => {
+test('has no clamp note for a range inside its bounds', () => {
   expect(getExplanation(buildNapsWithGaps([90, 90, 90], '10:00')).clampText).toBeNull();
 });
 
-it('says when the clamp moved the range', () => {
+test('says when the clamp moved the range', () => {
   expect(getExplanation(buildNapsWithGaps(Array(20).fill(100), '10:00'), NEWBORN).clampText).toBe(
     'At this age Napling keeps its range within 32–78 min. Mila’s times reach beyond that, which is common, so the range has moved to fit.',
   );
 });
 
-it('says when the clamp sets the whole range', () => {
+test('says when the clamp sets the whole range', () => {
   const { clampText } = getExplanation(buildNapsWithGaps([20, 200, 20, 200], '10:00'), NEWBORN);
   expect(clampText).toContain('those limits set the whole range');
 });
@@ -39,11 +39,11 @@ describe('with the adaptive model', () => {
   const sessions = buildNapsWithGaps([80, 85, 5, 90, 95, 100], '10:00');
   const explanation = getExplanation(sessions, { recommendationModel: 'adaptive' });
 
-  it('plots only the gaps that the model uses', () => {
+  test('plots only the gaps that the model uses', () => {
     expect(explanation.gapsMin).toEqual([80, 85, 90, 95, 100]);
   });
 
-  it('mentions the time of day', () => {
+  test('mentions the time of day', () => {
     expect(explanation.learningText).toContain('wakes at the same time of day');
   });
 });

@@ -1,26 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/app/components/ui/Text';
+import { Legend, LegendItem } from '@/app/components/chart/Legend';
 import { hasPartialBar, type Trend, type TrendBar } from '@/app/domain/summaries/trend';
 import { formatHourRange } from '@/app/text/formatDurationRange';
 
-function LegendEntry({
-  label,
-  swatchClassName,
-}: {
-  label: string;
-  swatchClassName: string;
-}): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`h-2.5 w-2.5 rounded-[3px] ${swatchClassName}`} />
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </View>
-  );
-}
+const SWATCH = 'h-2.5 w-2.5 rounded-[3px]';
 
 /** The typical range is that of `selectedBar`, or of the latest bar. */
 export function TrendLegend({
@@ -32,18 +16,18 @@ export function TrendLegend({
 }): ReactElement {
   const typicalRange = selectedBar?.typicalRange ?? trend.bars.at(-1)?.typicalRange;
   return (
-    <View aria-hidden className="-mt-1 flex-row flex-wrap gap-x-3 gap-y-1">
-      <LegendEntry label="Night" swatchClassName="bg-night" />
-      <LegendEntry label="Naps" swatchClassName="bg-nap" />
+    <Legend aria-hidden className="-mt-1">
+      <LegendItem label="Night" swatchClassName={`${SWATCH} bg-night`} />
+      <LegendItem label="Naps" swatchClassName={`${SWATCH} bg-nap`} />
       {hasPartialBar(trend) && (
-        <LegendEntry label="Partial" swatchClassName="border border-muted" />
+        <LegendItem label="Partial" swatchClassName={`${SWATCH} border border-muted`} />
       )}
       {typicalRange && (
-        <LegendEntry
+        <LegendItem
           label={`Typical: ${formatHourRange(typicalRange)}`}
-          swatchClassName="bg-status opacity-40"
+          swatchClassName={`${SWATCH} bg-status opacity-40`}
         />
       )}
-    </View>
+    </Legend>
   );
 }

@@ -13,27 +13,27 @@ async function openSuggestions(dayCount) {
   return app;
 }
 
-it('shows each model’s accuracy for this baby', async () => {
+test('shows each model’s accuracy for this baby', async () => {
   await openSuggestions(28);
   expect(screen.getByText('Our range matched about 7 in 10 recent naps')).toBeOnTheScreen();
   expect(screen.getByText('Our range matched every recent nap')).toBeOnTheScreen();
 });
 
-it('gives Home the adaptive window, also after a restart', async () => {
+test('gives Home the adaptive window, also after a restart', async () => {
   const app = await openSuggestions(7);
   await toggleSwitch(SWITCH_LABEL);
   await app.restartApp();
   expect(screen.getByText('08:49 – 09:19')).toBeOnTheScreen();
 });
 
-it('returns to the standard model when switched off', async () => {
+test('returns to the standard model when switched off', async () => {
   const app = await openSuggestions(7);
   await toggleSwitch(SWITCH_LABEL);
   await toggleSwitch(SWITCH_LABEL);
   expect(app.getLog().baby.recommendationModel).toBe('standard');
 });
 
-it('says that the standard range applies while there are too few naps', async () => {
+test('says that the standard range applies while there are too few naps', async () => {
   await openSuggestions(1);
   await toggleSwitch(SWITCH_LABEL);
   expect(screen.getByText(/uses the standard range until/)).toBeOnTheScreen();

@@ -6,10 +6,10 @@ import type { TimelineDay } from '@/app/domain/timeline/timelineDay';
 import { shiftSession } from '@/app/domain/travel';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useAppNavigation } from '@/app/screens/routes';
+import { formatSessionTimes } from '@/app/text/formatRecords';
 import { SLEEP_KIND_LABELS } from '@/app/text/labels';
 
 import { BAR_HEIGHT } from './barGeometry';
-import { formatSessionTimes } from '../describeTimeline';
 
 /** A touch target for each block, laid over a bar that is drawn at the bottom of the parent. */
 export function BlockButtons({ day }: { day: TimelineDay }): ReactElement {

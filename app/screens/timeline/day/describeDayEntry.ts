@@ -1,12 +1,10 @@
 import type { AmountUnit } from '@/app/domain/amounts';
 import type { Feed, SleepSession } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
-import { formatElapsed } from '@/app/text/describeGuidance';
-import { formatAmount, formatDuration } from '@/app/text/formatQuantity';
+import { formatAmount, formatDuration, formatSessionDuration } from '@/app/text/formatQuantity';
+import { formatSessionTimes } from '@/app/text/formatRecords';
 import { type ClockFormat, formatTime } from '@/app/text/formatTime';
 import { EASE_LABELS, FEED_TYPE_LABELS, MOOD_LABELS, SLEEP_KIND_LABELS } from '@/app/text/labels';
-
-import { formatSessionTimes } from '../describeTimeline';
 
 export interface EntryText {
   title: string;
@@ -24,8 +22,8 @@ export function describeSessionEntry(
   now: Instant,
   clockFormat: ClockFormat,
 ): EntryText {
-  const { kind, start, end, ease, mood } = session;
-  const duration = formatElapsed(start, end ?? now);
+  const { kind, end, ease, mood } = session;
+  const duration = formatSessionDuration(session, now);
   return {
     title: SLEEP_KIND_LABELS[kind],
     detail: joinParts([

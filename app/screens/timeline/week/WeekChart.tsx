@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Legend, LegendItem } from '@/app/components/chart/Legend';
 import { Card } from '@/app/components/ui/Card';
 import type { Interval } from '@/app/domain/intervals';
 import type { Instant } from '@/app/domain/time';
@@ -8,7 +9,6 @@ import type { TimelineWeek } from '@/app/domain/timeline/timelineWeek';
 import { useLayoutSize } from '@/app/hooks/useLayoutSize';
 
 import { DayRow } from './DayRow';
-import { Legend } from './Legend';
 import { HourAxis } from '../chart/HourAxis';
 import { createSwipeHandlers, type PagingSteps } from '../createSwipeHandlers';
 
@@ -35,7 +35,12 @@ export function WeekChart({ week, currentWindow, now, steps }: WeekChartProps): 
           />
         ))}
       </View>
-      <Legend />
+      <Legend aria-hidden className="pt-1.5">
+        <LegendItem label="Night" swatchClassName="h-3.5 w-3.5 rounded bg-night" />
+        <LegendItem label="Nap" swatchClassName="h-2.5 w-3 rounded-[3px] bg-nap" />
+        <LegendItem label="Feed" swatchClassName="h-1.5 w-1.5 rounded-full bg-feed" />
+        <LegendItem label="Suggested" swatchClassName="h-1 w-3 rounded-full bg-accentText" />
+      </Legend>
     </Card>
   );
 }

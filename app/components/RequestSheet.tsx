@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { describeRequestError } from '@/app/api/describeRequestError';
-import { ConfirmationSheet } from '@/app/components/ConfirmationSheet';
 import { useShowToast } from '@/app/context/ToastContext';
+
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 export interface RequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmationSheet>,

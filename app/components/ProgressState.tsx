@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { EmptyState } from '@/app/components/EmptyState';
 import { useTheme } from '@/app/context/ThemeContext';
+
+import { EmptyState } from './EmptyState';
 
 export function ProgressState({
   title,
