@@ -56,6 +56,14 @@ describe('storage format 1', () => {
     });
   });
 
+  test('yields the remaining enum values, which the second baby holds', () => {
+    expect(state.logs[1]).toMatchObject({
+      baby: { recommendationModel: 'standard' },
+      sessions: [{ ease: 'hard', mood: 'calm', source: 'manual' }],
+      feeds: ['breastLeft', 'breastRight', 'breastBoth', 'other'].map((type) => ({ type })),
+    });
+  });
+
   test('yields the open session', () => {
     expect(state.logs[0].openSession.start).toBe(parseTime('10:55'));
   });

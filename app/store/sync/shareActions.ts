@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Account, Membership } from '@/app/domain/sharing';
 import type { BabyStorage } from '@/app/storage/BabyStorage';
-import { createPendingEntry, getAllRecords } from '@/app/storage/entries';
+import { getAllRecords } from '@/app/storage/entries';
 
 import type { ActionContext } from '../ActionContext';
 import { restartPush } from './pushActions';
