@@ -2,7 +2,7 @@ import type { ApiClient } from '@/app/api/ApiClient';
 import { ApiError, getApiErrorCode } from '@/app/api/ApiError';
 import type { JoinResponse, SharedBaby } from '@/app/api/schemas';
 
-import { getLiveShare, getUnsharedLogs } from './syncSelectors';
+import { getLiveShare, getLogsToUpload } from './syncSelectors';
 import type { SyncStore } from './SyncStore';
 
 /** Chooses which babies sync. The sync loop follows the store and does the transfers. */
@@ -12,9 +12,9 @@ export class SharingActions {
     private readonly api: ApiClient,
   ) {}
 
-  /** Works offline. Uploads the babies that no account has uploaded before, and no others. */
+  /** Works offline. The caller first tells the user which babies `getLogsToUpload` returns. */
   async turnOnSync(): Promise<void> {
-    for (const { baby } of getUnsharedLogs(this.store.getState())) await this.uploadBaby(baby.id);
+    for (const { baby } of getLogsToUpload(this.store.getState())) await this.uploadBaby(baby.id);
     await this.store.updateSettings({ storageMode: 'sync' });
   }
 

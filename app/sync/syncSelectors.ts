@@ -27,6 +27,15 @@ export function getUnsharedLogs({ logs, shares }: SyncStoreState): BabyLog[] {
   return logs.filter(({ baby }) => !shares[baby.id]);
 }
 
+/**
+ * The babies that turning sync on uploads. While there is a share to resume, those whose share is
+ * gone are left out, so that resuming one log never undoes the erasure of another.
+ */
+export function getLogsToUpload(state: SyncStoreState): readonly BabyLog[] {
+  const hasShareToResume = Object.values(state.shares).some(({ isGone }) => !isGone);
+  return hasShareToResume ? getUnsharedLogs(state) : state.logs;
+}
+
 export function getPendingCount(state: SyncStoreState, babyId: string): number {
   return state.pendingCounts[babyId] ?? 0;
 }

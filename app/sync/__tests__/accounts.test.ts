@@ -106,12 +106,25 @@ test('a partner who rejoins after 180 days drops a session that was deleted mean
   expect(partner.getSessions()).toEqual([]);
 });
 
-test('an erased baby is not uploaded again by switching modes', async () => {
-  const { owner } = await startSharedDevices();
-  await owner.sync.sharing.eraseServerCopy(BABY_ID);
-  await owner.store.actions.updateSettings({ storageMode: 'local' });
-  await owner.sync.sharing.turnOnSync();
-  expect(await listBabyIds(owner)).toEqual([]);
+describe('turning sync on after erasing a baby', () => {
+  async function eraseAndSwitchModes(babies) {
+    const { server, owner } = await startSharedDevices({ babies, sessions: buildRegularDays(2) });
+    await owner.sync.sharing.eraseServerCopy(BABY_ID);
+    await owner.store.actions.updateSettings({ storageMode: 'local' });
+    await owner.sync.sharing.turnOnSync();
+    return { server, babyIds: await listBabyIds(owner) };
+  }
+
+  test('uploads it whole under a new id', async () => {
+    const { server, babyIds } = await eraseAndSwitchModes([buildBaby()]);
+    expect(babyIds).not.toContain(BABY_ID);
+    expect(server.getRecordLog(babyIds[0]).getRecords().sessions).toHaveLength(8);
+  });
+
+  test('leaves it on the phone when another baby resumes', async () => {
+    const { babyIds } = await eraseAndSwitchModes([buildBaby(), OWN_BABY]);
+    expect(babyIds).toEqual([OWN_BABY.id]);
+  });
 });
 
 test('erasing succeeds when an earlier attempt reached the server', async () => {
