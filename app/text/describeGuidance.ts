@@ -6,7 +6,7 @@ import type { Recommendation } from '@/app/domain/suggestions/recommendation';
 import { getMinutesBetween, type Instant } from '@/app/domain/time';
 
 import { formatMinuteRange } from './formatDurationRange';
-import { formatCount, formatDuration } from './formatQuantity';
+import { formatCount, formatDuration, formatElapsed } from './formatQuantity';
 import { type ClockFormat, formatTime, formatTimeRange } from './formatTime';
 import { FEED_TYPE_LABELS } from './labels';
 
@@ -35,11 +35,6 @@ type RecentWakeState = Extract<GuidanceState, { lastWake: Instant }>;
 type GuidanceBody = Omit<GuidanceText, 'headline'>;
 
 const NEXT_SLEEP_LABELS: Record<SleepKind, string> = { nap: 'Next nap', night: 'Next sleep' };
-
-/** The completed minutes from `start` to `now`, as a timer counts them. */
-export function formatElapsed(start: Instant, now: Instant): string {
-  return formatDuration(Math.floor(getMinutesBetween(start, now)));
-}
 
 function describeBasis({ sampleCount }: Recommendation): string {
   return sampleCount === 0

@@ -1,10 +1,21 @@
 import { type AmountUnit, convertFromMl } from '@/app/domain/amounts';
-import { SECOND_MS } from '@/app/domain/time';
+import { getMinutesBetween, type Instant, SECOND_MS } from '@/app/domain/time';
+import type { SessionTimes } from '@/app/domain/validation/validateSession';
 
 /** `52 min` or `1 h 40 m`. A negative `durationMin`, from clock skew, reads as `0 min`. */
 export function formatDuration(durationMin: number): string {
   const minutes = Math.max(0, Math.round(durationMin));
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} m`;
+}
+
+/** The completed minutes from `start` to `now`, as a timer counts them. */
+export function formatElapsed(start: Instant, now: Instant): string {
+  return formatDuration(Math.floor(getMinutesBetween(start, now)));
+}
+
+/** A closed session is rounded, as in every total and report. An open one counts like a timer. */
+export function formatSessionDuration({ start, end }: SessionTimes, now: Instant): string {
+  return end === null ? formatElapsed(start, now) : formatDuration(getMinutesBetween(start, end));
 }
 
 /** `0:07`, `52:10` or `1:32:08`. A negative `elapsedMs` reads as `0:00`. */

@@ -20,7 +20,7 @@ export interface TimelineDay {
   /** Shifted copies. */
   feeds: Feed[];
   suggestedWindows: Interval[];
-  /** Completed minutes. Overlapping time counts once. */
+  /** Overlapping time counts once. */
   sleepMin: number;
   /** The naps that start on this day. */
   napCount: number;
@@ -78,7 +78,7 @@ export function computeTimelineDay(log: BabyLog, instant: Instant, now: Instant)
       sessions.flatMap((session) => getStoredWindow(session) ?? []),
       period,
     ),
-    sleepMin: Math.floor(getSleepMin(blocks)),
+    sleepMin: getSleepMin(blocks),
     napCount: blocks.filter((block) => block.session.kind === 'nap' && isFirstBlock(block)).length,
   };
 }

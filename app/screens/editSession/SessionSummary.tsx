@@ -5,7 +5,7 @@ import { SleepKindControl } from '@/app/components/SleepKindControl';
 import type { SleepKind } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
 import type { SessionFields } from '@/app/domain/validation/validateSession';
-import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatSessionDuration } from '@/app/text/formatQuantity';
 
 interface SessionSummaryProps {
   babyName: string;
@@ -26,7 +26,7 @@ export function SessionSummary({
     <RecordSummary
       kind={kind}
       label={end === null ? `${babyName} has slept` : `${babyName} slept`}
-      figure={hasDuration ? formatElapsed(start, end ?? now) : '– min'}
+      figure={hasDuration ? formatSessionDuration({ start, end }, now) : '– min'}
     >
       <SleepKindControl value={kind} onChange={onKindChange} />
     </RecordSummary>

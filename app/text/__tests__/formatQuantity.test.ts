@@ -1,4 +1,12 @@
-import { formatAmount, formatCount, formatDuration, formatTimer } from '../formatQuantity';
+import { buildSleepSession, parseTime } from '@/test/builders';
+
+import {
+  formatAmount,
+  formatCount,
+  formatDuration,
+  formatSessionDuration,
+  formatTimer,
+} from '../formatQuantity';
 
 test.each([
   [52, '52 min'],
@@ -27,4 +35,13 @@ test.each([
   [-180_000, '0:00'],
 ])('shows %i ms on the timer as %s', (elapsedMs, expected) => {
   expect(formatTimer(elapsedMs)).toBe(expected);
+});
+
+test.each([
+  ['13:44:40', '45 min'],
+  [null, '44 min'],
+])('at 13:44:40, a session from 13:00 with the end %s lasts %s', (end, expected) => {
+  expect(formatSessionDuration(buildSleepSession('13:00', end), parseTime('13:44:40'))).toBe(
+    expected,
+  );
 });

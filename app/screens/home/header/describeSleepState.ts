@@ -1,7 +1,7 @@
 import type { BabyLog } from '@/app/domain/records';
 import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
 import type { Instant } from '@/app/domain/time';
-import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatElapsed } from '@/app/text/formatQuantity';
 
 /** `Asleep 20 min`, `Awake 1 h 5 m` or `Awake`. */
 export function describeSleepState(log: BabyLog, now: Instant): string {

@@ -7,12 +7,12 @@ import { Sheet } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import { getProposedEnd } from '@/app/domain/openSession';
 import type { SleepSession } from '@/app/domain/records';
-import { getMinuteOfDay, getNextTimeOfDay } from '@/app/domain/time';
+import { getMinuteOfDay, getMinutesBetween, getNextTimeOfDay } from '@/app/domain/time';
 import { useActions } from '@/app/hooks/useAppState';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
-import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatDuration } from '@/app/text/formatQuantity';
 import { formatTime } from '@/app/text/formatTime';
 
 import { describeSessionStart } from '../describeSessionStart';
@@ -36,9 +36,13 @@ export function EndTimeSheet({ session, onClose }: EndTimeSheetProps): ReactElem
     <Sheet title="When did it end?" onClose={onClose}>
       <Text tone="muted">{describeSessionStart(session, now, clockFormat)}</Text>
       <Field
-        label="Woke up"
+        label="Woke at"
         error={errorMessage}
-        hint={end === null ? undefined : `${formatElapsed(session.start, end)} of sleep`}
+        hint={
+          end === null
+            ? undefined
+            : `${formatDuration(getMinutesBetween(session.start, end))} of sleep`
+        }
       >
         <DateTimeButton
           label="End time"

@@ -7,12 +7,13 @@ import { FieldError } from '@/app/components/ui/FieldError';
 import { PillButton } from '@/app/components/ui/PillButton';
 import type { Option } from '@/app/components/ui/SegmentedControl';
 import { Sheet } from '@/app/components/ui/Sheet';
+import { getDurationMin } from '@/app/domain/intervals';
 import type { ClosedSession, Ease, Mood } from '@/app/domain/records';
 import { useActions } from '@/app/hooks/useAppState';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useSave } from '@/app/hooks/useSave';
 import { useAppNavigation } from '@/app/screens/routes';
-import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatDuration } from '@/app/text/formatQuantity';
 import { formatTimeRange } from '@/app/text/formatTime';
 import { EASE_LABELS, MOOD_LABELS } from '@/app/text/labels';
 
@@ -61,7 +62,7 @@ export function RateSheet({ babyName, session, onClose }: RateSheetProps): React
 
   return (
     <Sheet
-      title={`${babyName} ${verb} ${formatElapsed(session.start, session.end)}`}
+      title={`${babyName} ${verb} ${formatDuration(getDurationMin(session))}`}
       onClose={saveRatings}
     >
       <View className="flex-row flex-wrap gap-2">

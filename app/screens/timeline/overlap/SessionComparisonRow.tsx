@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Icon } from '@/app/components/ui/Icon';
 import { Pressable } from '@/app/components/ui/Pressable';
 import { Text } from '@/app/components/ui/Text';
-import type { Interval } from '@/app/domain/intervals';
+import { getDurationMin, type Interval } from '@/app/domain/intervals';
 import type { ClosedSession } from '@/app/domain/records';
 import { getSpan } from '@/app/domain/timeline/spans';
 import { shiftSession } from '@/app/domain/travel';
 import { useClockFormat } from '@/app/hooks/useFormats';
-import { formatElapsed } from '@/app/text/describeGuidance';
+import { formatDuration } from '@/app/text/formatQuantity';
 import { formatTimeRange } from '@/app/text/formatTime';
 import { SLEEP_KIND_LABELS } from '@/app/text/labels';
 
@@ -39,7 +39,7 @@ export function SessionComparisonRow({
           {title}
         </Text>
         <Text variant="caption" tone="muted">
-          {formatElapsed(session.start, session.end)}
+          {formatDuration(getDurationMin(session))}
         </Text>
         {onEdit && <Icon name="pencil" size={15} color="accentText" />}
       </View>
