@@ -1,4 +1,5 @@
-import { getMinutesBetween, type Instant } from './time';
+import { getSum } from './statistics';
+import { getMinutesBetween, type Instant, MINUTE_MS } from './time';
 
 /** A half-open span of time: it includes `start` and excludes `end`. */
 export interface Interval {
@@ -46,5 +47,6 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
 
 /** Total minutes, with overlapping time counted once. `intervals` must ascend by `start`. */
 export function getCoveredMin(intervals: readonly Interval[]): number {
-  return mergeIntervals(intervals).reduce((total, interval) => total + getDurationMin(interval), 0);
+  // Milliseconds add up exactly. Fractions of a minute can sum to just under a threshold.
+  return getSum(mergeIntervals(intervals).map(({ start, end }) => end - start)) / MINUTE_MS;
 }

@@ -43,7 +43,8 @@ const WORDING: Record<RestStatusType, Pick<RestStatusText, 'label' | 'explanatio
 export function describeRestStatus(status: RestStatus): RestStatusText {
   return {
     ...WORDING[status.type],
-    total: formatDuration(status.totalMin),
+    // Rounding up would show a total that reaches the range beside "A bit less than typical".
+    total: formatDuration(Math.floor(status.totalMin)),
     typicalRange: formatHourRange(status.typicalRange),
     footnote:
       'Many babies sleep more or less than this range, which comes from the National Sleep Foundation (2015).',

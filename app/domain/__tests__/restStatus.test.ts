@@ -31,6 +31,19 @@ test('is resting well at the low end of the range, even with an unlogged gap', (
   expect(getStatus(sessions, '08:00')).toMatchObject({ type: 'restingWell', totalMin: 720 });
 });
 
+test('is resting well at the low end of the range when the period cuts a minute', () => {
+  const sessions = buildRegularDays(2, {
+    schedule: {
+      naps: [
+        ['09:00', '10:00'],
+        ['13:00', '14:00'],
+      ],
+      night: ['21:00', '07:00'],
+    },
+  });
+  expect(getStatus(sessions, '00:00:10').type).toBe('restingWell');
+});
+
 test.each([
   ['between two sessions', '06:00'],
   ['at the start of the period', '08:00'],

@@ -18,3 +18,8 @@ test('formats the total and the typical range', () => {
     typicalRange: '12–15 h',
   });
 });
+
+test('does not round a total up into the typical range', () => {
+  const { total } = describeRestStatus({ ...FIGURES, type: 'belowTypical', totalMin: 719.7 });
+  expect(total).toBe('11 h 59 m');
+});
