@@ -103,12 +103,11 @@ export function countLoggedDays({ days }: PeriodSummary): number {
   return days.length - filterByStatus(days, 'empty').length;
 }
 
-/** The mean length of a nap on the finished days, and how many naps it is taken from. */
+/** The mean length of a nap on `napDays`, and how many naps it is taken from. */
 export function getNapLength({
-  days,
+  napDays,
 }: PeriodSummary): { meanMin: number; napCount: number } | null {
-  const finishedDays = days.filter(({ status }) => status !== 'inProgress');
-  const napCount = getSum(finishedDays.map((day) => day.napCount));
+  const napCount = getSum(napDays.map((day) => day.napCount));
   if (napCount === 0) return null;
-  return { meanMin: getSum(finishedDays.map(({ napMin }) => napMin)) / napCount, napCount };
+  return { meanMin: getSum(napDays.map(({ napMin }) => napMin)) / napCount, napCount };
 }

@@ -64,6 +64,16 @@ describe('the week', () => {
     });
   });
 
+  test('leaves the nap of a partly logged day out of the mean nap length', () => {
+    const { observations } = getInsights([
+      buildSleepSession('2027-01-06 17:30', '2027-01-06 17:45'),
+      ...buildDaycareDays('2027-01-06'),
+      ...buildFullDays('2027-01-07', '2027-01-08'),
+    ]);
+
+    expect(observations).toContainEqual({ type: 'napLength', meanMin: 90 });
+  });
+
   test('averages only the naps of a log without nights', () => {
     const sessions = buildRoutine(buildDayRange('2027-01-02', '2027-01-08'), {
       naps: ['12:00-14:00'],
