@@ -15,6 +15,8 @@ import { getMinuteOfDay } from '@/app/domain/time';
 import { NOON_MINUTE } from '@/app/domain/timesOfDay';
 import { shiftSession } from '@/app/domain/travel';
 
+import { getForecastCountErrors } from './replayForecast';
+
 /** The interval score's cost of each minute outside the range: 2 / 0.2, for an 80% range. */
 const OUTSIDE_PENALTY = 10;
 
@@ -34,12 +36,20 @@ interface BedtimeScores extends Scores {
   callAccuracy: number | null;
 }
 
+interface ForecastScores {
+  forecastCount: number;
+  /** The share of forecasts that listed the right number of later naps. */
+  exactCountShare: number | null;
+  withinOneShare: number | null;
+}
+
 interface BacktestResult {
   napCount: number;
   baseline: Scores;
   standard: Scores;
   adaptive: Scores;
   bedtime: BedtimeScores;
+  forecast: ForecastScores;
 }
 
 function getRoundedMean(values: readonly number[], decimalCount: number): number | null {
@@ -89,6 +99,20 @@ function scoreBedtime(log: SleepLog, gaps: readonly WakeGap[]): BedtimeScores {
   };
 }
 
+function scoreForecast(log: SleepLog): ForecastScores {
+  const errors = getForecastCountErrors(log);
+  const getShareWithin = (maxError: number): number | null =>
+    getRoundedMean(
+      errors.map((error) => Number(error <= maxError)),
+      3,
+    );
+  return {
+    forecastCount: errors.length,
+    exactCountShare: getShareWithin(0),
+    withinOneShare: getShareWithin(1),
+  };
+}
+
 /** Scores the suggestion for every sleep in `log` that follows a gap of 20 to 480 minutes. */
 export function runBacktest(log: SleepLog): BacktestResult {
   const gaps = getGapsIn(log.sessions, { start: -Infinity, end: Infinity }).filter(isWakeWindow);
@@ -99,5 +123,6 @@ export function runBacktest(log: SleepLog): BacktestResult {
     standard: scoreOutcomes(replayModel(log, napGaps, 'standard')),
     adaptive: scoreOutcomes(replayModel(log, napGaps, 'adaptive')),
     bedtime: scoreBedtime(log, gaps),
+    forecast: scoreForecast(log),
   };
 }

@@ -9,8 +9,8 @@ import { getWeightedQuantile, type WeightedValue } from './weightedStatistics';
 // docs/suggestions.md explains how these constants, and those of similarity.ts, were chosen.
 
 export const MIN_ADAPTIVE_SAMPLE_COUNT = 5;
+export const MIN_WAKE_WINDOW_MIN = 20;
 
-const MIN_WAKE_WINDOW_MIN = 20;
 const TAIL_FRACTION = 0.2;
 const MARGIN_MIN = 15;
 const OUTLIER_RATIO = 1.5;

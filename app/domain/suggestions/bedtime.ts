@@ -12,7 +12,9 @@ import { EVENING_START_MINUTE, NOON_MINUTE } from '../timesOfDay';
 import { getWeightedMean } from './weightedStatistics';
 import { FLOAT_TOLERANCE, roundRange } from './window';
 
-const MIN_AGE_MONTHS = 3;
+/** Before this adjusted age, days vary too much for a bedtime or a forecast. */
+export const MIN_PATTERN_AGE_MONTHS = 3;
+
 const MIN_EVENING_COUNT = 3;
 
 /** A sleep that is due at most this long before the mean bedtime is the night, not a nap. */
@@ -48,7 +50,7 @@ function getFirstNights(
 /** Null until the baby is old enough and enough recent evenings are logged. */
 export const computeBedtimePattern = memoizeByLog((log, referenceTime): BedtimePattern | null => {
   const ageMonths = getAdjustedAge(log.baby, referenceTime).months;
-  if (ageMonths < MIN_AGE_MONTHS) return null;
+  if (ageMonths < MIN_PATTERN_AGE_MONTHS) return null;
 
   const firstNights = getFirstNights(log.sessions, referenceTime);
   const evenings = getGapsIn(log.sessions, getHistoryPeriod(referenceTime)).filter(

@@ -1,8 +1,9 @@
+import { getAdjustedAge } from '../age';
 import type { ClosedSession } from '../records';
 import { roundToStep } from '../statistics';
 import { addMinutes, getDayStart, type Instant, MINUTE_MS } from '../time';
 import { isWakeWindow, MIN_ADAPTIVE_SAMPLE_COUNT, weighGaps } from './adaptiveModel';
-import { type BedtimePattern, computeBedtimePattern } from './bedtime';
+import { type BedtimePattern, computeBedtimePattern, MIN_PATTERN_AGE_MONTHS } from './bedtime';
 import type { WakeGap } from './history';
 import { memoizeByLog } from './memoizeByLog';
 import { ESTIMATE_STEP_MIN, estimateNapMin, getRecentNaps } from './napDuration';
@@ -19,8 +20,10 @@ export interface DailyPattern {
   bedtime: BedtimePattern | null;
 }
 
-/** Null until naps are logged on enough days. */
+/** Null until the baby is old enough and naps are logged on enough days. */
 export const computeDailyPattern = memoizeByLog((log, referenceTime): DailyPattern | null => {
+  if (getAdjustedAge(log.baby, referenceTime).months < MIN_PATTERN_AGE_MONTHS) return null;
+
   const gaps = getNapSamples(log.sessions, referenceTime).filter(isWakeWindow);
   const dayCount = new Set(gaps.map(({ next }) => getDayStart(next.start))).size;
   if (gaps.length < MIN_ADAPTIVE_SAMPLE_COUNT || dayCount < MIN_HISTORY_DAY_COUNT) return null;

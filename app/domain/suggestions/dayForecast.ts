@@ -95,7 +95,7 @@ function computeShiftedForecast(log: BabyLog, now: Instant, shiftMs: number): Fo
 
 /**
  * The likely naps and bedtime that follow the running nap, or the nap that the window suggests.
- * Empty in the other guidance states, and until three days of naps are logged.
+ * Empty in the other guidance states, under 3 months of age, and until three days of naps are logged.
  */
 export function computeDayForecast(log: BabyLog, now: Instant): ForecastEntry[] {
   const shiftMs = getCurrentShiftMs(log.sessions, now);

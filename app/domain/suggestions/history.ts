@@ -75,9 +75,8 @@ export function getRecentlyEndedSession(
  * the time of day where the baby is, so a partner in another time zone gets the same suggestions.
  */
 export function getCurrentShiftMs(sessions: readonly SleepSession[], instant: Instant): number {
-  const latest = getSessionsStartingIn(sessions, { start: instant - DAY_MS, end: instant + 1 }).at(
-    -1,
-  );
+  const period = { start: instant - DAY_MS, end: instant + 1 };
+  const latest = getSessionsStartingIn(sessions, period).at(-1);
   return latest ? getTravelShiftMs(latest.start, latest.utcOffsetMin) : 0;
 }
 

@@ -2,8 +2,9 @@ import type { DurationRange } from '../baseline';
 import { getDurationMin } from '../intervals';
 import type { ClosedSession, SleepSession } from '../records';
 import { roundToStep } from '../statistics';
-import type { Instant } from '../time';
+import { getMinutesBetween, type Instant } from '../time';
 import { shiftSession } from '../travel';
+import { MIN_WAKE_WINDOW_MIN } from './adaptiveModel';
 import { getCurrentShiftMs, getRecentSessions } from './history';
 import { memoizeByLog } from './memoizeByLog';
 import { getSimilarityWeight, getTimeOfDayDistanceMin, TIME_OF_DAY_SIGMA_MIN } from './similarity';
@@ -15,14 +16,26 @@ const NEARBY_DISTANCE_MIN = 2 * TIME_OF_DAY_SIGMA_MIN;
 /** Estimates are rounded to this step, so that they do not read as exact. */
 export const ESTIMATE_STEP_MIN = 5;
 
-/** The naps of the 14 days before `referenceTime`, at the times of day they were logged. */
+/** The naps among `sessions`. A nap that resumes within 20 minutes is joined to its first part. */
+export function getWholeNaps(sessions: readonly ClosedSession[]): ClosedSession[] {
+  const naps: ClosedSession[] = [];
+  for (const nap of sessions.filter(({ kind }) => kind === 'nap')) {
+    const previous = naps.at(-1);
+    if (previous && getMinutesBetween(previous.end, nap.start) < MIN_WAKE_WINDOW_MIN) {
+      previous.end = Math.max(previous.end, nap.end);
+    } else {
+      naps.push({ ...nap });
+    }
+  }
+  return naps;
+}
+
+/** The whole naps of the 14 days before `referenceTime`, at the times of day they were logged. */
 export function getRecentNaps(
   sessions: readonly SleepSession[],
   referenceTime: Instant,
 ): ClosedSession[] {
-  return getRecentSessions(sessions, referenceTime)
-    .filter(({ kind }) => kind === 'nap')
-    .map(shiftSession);
+  return getWholeNaps(getRecentSessions(sessions, referenceTime)).map(shiftSession);
 }
 
 function weighDurations(naps: readonly ClosedSession[], start: Instant): WeightedValue[] {

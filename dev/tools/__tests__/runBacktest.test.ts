@@ -41,6 +41,15 @@ test('counts a bedtime window that a nap follows as a wrong call', () => {
   expect(bedtime).toMatchObject({ callCount: 5, callAccuracy: 0.8 });
 });
 
+test('counts a forecast of two later naps as wrong when none follows', () => {
+  const sessions = [...buildRegularDays(4), buildSleepSession('09:00', '10:00')];
+  expect(backtestSessions(sessions).forecast).toEqual({
+    forecastCount: 5,
+    exactCountShare: 0.8,
+    withinOneShare: 0.8,
+  });
+});
+
 test('gives null figures for an empty log', () => {
   expect(backtestSessions([])).toMatchObject({ napCount: 0, adaptive: { coverage: null } });
 });

@@ -46,11 +46,33 @@ test('lists no bedtime in the past', () => {
   expect(getForecast('20:00', [buildSleepSession('12:30', '14:00')])).toEqual([]);
 });
 
-test('lists naps until the evening for a baby too young for a bedtime', () => {
-  expect(getForecast('08:00', [], { birthDate: '2026-11-01' })).toEqual([
+test('lists naps until the evening when no nights are logged', () => {
+  const naps = buildRegularDays(7).filter(({ kind }) => kind === 'nap');
+  const log = buildBabyLog({ sessions: [...naps, buildSleepSession('09:00', null)] });
+  expect(computeDayForecast(log, parseTime('09:10'))).toEqual([
     buildNapEntry('12:30', '14:00'),
     buildNapEntry('17:00', '17:30'),
   ]);
+});
+
+test('takes the length of an interrupted nap from its first start to its last end', () => {
+  const schedule = {
+    naps: [
+      ['09:00', '10:00'],
+      ['13:00', '13:40'],
+      ['13:50', '15:00'],
+    ],
+    night: ['19:00', '07:00'],
+  };
+  const sessions = [...buildRegularDays(7, { schedule }), buildSleepSession('09:00', null)];
+  expect(computeDayForecast(buildBabyLog({ sessions }), parseTime('09:10'))).toEqual([
+    buildNapEntry('13:00', '15:00'),
+    buildBedtimeEntry('19:00'),
+  ]);
+});
+
+test('is empty under 3 months of age', () => {
+  expect(getForecast('08:00', [], { birthDate: '2026-10-10' })).toEqual([]);
 });
 
 test('is empty with two days of history', () => {
