@@ -17,8 +17,9 @@ import { mergeOverlaps, type SessionRow } from './mergeOverlaps';
 import { forEachWithProgress, type ProgressListener } from './progress';
 import { readFeed } from './readFeed';
 import type { ImportFile } from './readImportFile';
-import { isDayPeriodRequired, readRowTimes, type RowTimes } from './readRowTimes';
+import { readRowTimes, type RowTimes } from './readRowTimes';
 import { readSession } from './readSession';
+import { detectTimeConventions } from './timeConventions';
 
 interface CollectOptions {
   dateOrder: DateOrder;
@@ -53,11 +54,7 @@ export async function collectRecords(
   { dateOrder, requiresChild, log, now, onProgress }: CollectOptions,
 ): Promise<CollectedRecords> {
   const rows = file.rows.filter((row) => row.activity !== 'other');
-  const conventions = {
-    dateOrder,
-    durationUnitMs: file.durationUnitMs,
-    requiresDayPeriod: isDayPeriodRequired(file.rows),
-  };
+  const conventions = detectTimeConventions(file, dateOrder);
   const sessionRows: SessionRow[] = [];
   const feedsByKey = new Map<string, ImportedFeed>();
   const skippedRows: SkippedRow[] = [];

@@ -4,14 +4,13 @@ import { NAPLING_FORMAT, OTHER_APP_FORMATS } from './formats/appFormats';
 import { type Field, FIELDS, type ImportFormat } from './formats/importFormat';
 import { SPREADSHEET_FORMAT } from './formats/spreadsheetFormat';
 import { ImportError } from './ImportError';
+import { hasSeveralSleepsPerRow, isOtherActivityFile, WAKE_PATTERN } from './unsupportedLayouts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** Columns of the feeding, pumping and play files that some apps export beside the sleep file. */
-const OTHER_ACTIVITY_PATTERN =
-  /amount|^(start)?side$|^(left|right)|milestone|otheractivity|startcondition|feed(ing)?type/;
-const SLEEP_PATTERN = /sleep|slept|nap(?!p)|bed|w[ao]ke/;
-const NUMBERED_NAP_PATTERN = /nap\d|\d(st|nd|rd|th)nap|(first|second|morning|afternoon)nap/;
+/** A header's note on how its cells are written, such as `(24h)` or `(dd/mm/yyyy)`. */
+const FORMAT_HINT_PATTERN =
+  /\((?:(?:12|24)[ -]?h\w*|am\/pm|local(?: time)?|hh?:mm|[dmy]+(?:[-/.][dmy]+){2})\)$/i;
 
 interface Column {
   field: Field;
@@ -33,13 +32,17 @@ interface HeaderCandidate {
   labels: string[];
 }
 
+function normalizeHeader(header: string): string {
+  return normalizeLabel(normalizeCell(header).replace(FORMAT_HINT_PATTERN, ''));
+}
+
 function listHeaderCandidates(text: string): HeaderCandidate[] {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     parseLeadingRows(text, delimiter).map((cells, headerRowIndex) => ({
       delimiter,
       headerRowIndex,
       headers: cells.map(normalizeCell),
-      labels: cells.map(normalizeLabel),
+      labels: cells.map(normalizeHeader),
     })),
   );
   // A row that holds a date is data, or export details such as `From,2026-03-01,To,2026-03-31`.
@@ -48,17 +51,30 @@ function listHeaderCandidates(text: string): HeaderCandidate[] {
   );
 }
 
+export function getColumn(columns: readonly Column[], field: Field): Column | undefined {
+  return columns.find((column) => column.field === field);
+}
+
 function findColumns(format: ImportFormat, { headers, labels }: HeaderCandidate): Column[] {
   return FIELDS.flatMap((field) => {
     const index = format.headers[field]
-      ?.map((header) => labels.indexOf(normalizeLabel(header)))
+      ?.map((header) => labels.indexOf(normalizeHeader(header)))
       .find((labelIndex) => labelIndex >= 0);
     return index === undefined ? [] : [{ field, index, header: headers[index] ?? '' }];
   });
 }
 
+/** Left of the start, `Awake time` is the time awake before the sleep. The duration gives the end. */
+function removeEarlierWake(columns: Column[]): Column[] {
+  const [start, end] = [getColumn(columns, 'start'), getColumn(columns, 'end')];
+  const isEarlierWake = start && end && end.index < start.index && WAKE_PATTERN.test(end.header);
+  return isEarlierWake && getColumn(columns, 'duration')
+    ? columns.filter((column) => column !== end)
+    : columns;
+}
+
 function hasRequiredColumns({ format, columns }: Layout): boolean {
-  const hasField = (field: Field): boolean => columns.some((column) => column.field === field);
+  const hasField = (field: Field): boolean => getColumn(columns, field) !== undefined;
   return (
     hasField('start') &&
     (hasField('end') || hasField('duration')) &&
@@ -68,21 +84,6 @@ function hasRequiredColumns({ format, columns }: Layout): boolean {
 
 function countUsedColumns({ columns }: Layout): number {
   return new Set(columns.map((column) => column.index)).size;
-}
-
-function isOtherActivityFile(labels: readonly string[]): boolean {
-  return (
-    labels.some((label) => OTHER_ACTIVITY_PATTERN.test(label)) &&
-    !labels.some((label) => SLEEP_PATTERN.test(label))
-  );
-}
-
-/** True for `Nap 1, Nap 2, Bedtime` and for `Start, End, Start, End`. */
-function hasSeveralSleepsPerRow(labels: readonly string[], startLabel?: string): boolean {
-  return (
-    labels.filter((label) => NUMBERED_NAP_PATTERN.test(label)).length > 1 ||
-    labels.filter((label) => label.replace(/\d+$/, '') === startLabel).length > 1
-  );
 }
 
 /**
@@ -96,21 +97,22 @@ export function detectLayout(text: string): Layout {
       candidates.map((candidate) => ({
         ...candidate,
         format,
-        columns: findColumns(format, candidate),
+        columns: removeEarlierWake(findColumns(format, candidate)),
       })),
     )
     .filter(hasRequiredColumns)
     .sort((first, second) => countUsedColumns(second) - countUsedColumns(first));
 
   const labels = (layout ?? candidates[0])?.labels ?? [];
-  const findColumn = (field: Field): Column | undefined =>
-    layout?.columns.find((column) => column.field === field);
-  const startColumn = findColumn('start');
+  const columns = layout?.columns ?? [];
+  const startColumn = getColumn(columns, 'start');
 
   if (hasSeveralSleepsPerRow(labels, startColumn && labels[startColumn.index])) {
     throw new ImportError('severalSleepsPerRow');
   }
-  if (!findColumn('activity') && isOtherActivityFile(labels)) throw new ImportError('notSleepFile');
+  if (!getColumn(columns, 'activity') && isOtherActivityFile(labels)) {
+    throw new ImportError('notSleepFile');
+  }
   if (!layout) throw new ImportError('unknownColumns');
   return layout;
 }

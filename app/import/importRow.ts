@@ -17,9 +17,15 @@ export interface ImportRow {
   endDateText: string;
 }
 
-function getActivity(cell: string | undefined, { activityPatterns }: ImportFormat): Activity {
+function getActivity(
+  cell: string | undefined,
+  { activityPatterns }: ImportFormat,
+  previousActivity: Activity = 'sleep',
+): Activity {
   if (cell === undefined || !activityPatterns) return 'sleep';
   const label = normalizeLabel(cell);
+  // A blank cell may repeat the activity above it.
+  if (label === '' && previousActivity !== 'sleep') return 'missing';
   if (activityPatterns.sleep.test(label)) return 'sleep';
   if (label === '') return 'missing';
   return activityPatterns.feed?.test(label) ? 'feed' : 'other';
@@ -46,7 +52,7 @@ export function buildImportRow(
   const inheritedDateText = cells.startDate === '' ? previousRow?.startDateText : undefined;
   return {
     lineNumber: csvRow.lineNumber,
-    activity: getActivity(cells.activity, layout.format),
+    activity: getActivity(cells.activity, layout.format, previousRow?.activity),
     cells,
     start,
     end,

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/app/domain/time';
 import { parseDecimal } from './cells/parseDecimal';
 import { parseDurationUnitMs } from './cells/parseDuration';
 import { forEachCsvRow } from './csv';
-import { detectLayout, type Layout } from './detectLayout';
+import { detectLayout, getColumn, type Layout } from './detectLayout';
 import type { ImportFormat } from './formats/importFormat';
 import { ImportError } from './ImportError';
 import { buildImportRow, type ImportRow } from './importRow';
@@ -28,7 +28,7 @@ export interface ImportFile {
 
 /** Without a unit in the header, only numbers that cannot be hours or seconds count as minutes. */
 function getDurationUnitMs(layout: Layout, rows: readonly ImportRow[]): number {
-  const header = layout.columns.find((column) => column.field === 'duration')?.header ?? '';
+  const header = getColumn(layout.columns, 'duration')?.header ?? '';
   const unitMs = parseDurationUnitMs(header);
   if (unitMs !== null) return unitMs;
 

@@ -5,32 +5,14 @@ import { parseDurationMs } from './cells/parseDuration';
 import type { Timestamp } from './cells/parseTimestamp';
 import { isSkip, type Skip } from './importedRecords';
 import type { ImportRow } from './importRow';
+import type { TimeConventions } from './timeConventions';
 import { convertWallTime, getOffsetLookup, type OffsetLookup } from './timeZones';
-
-/** What the whole file decides about reading a row's times. */
-export interface TimeConventions {
-  dateOrder: DateOrder;
-  durationUnitMs: number;
-  requiresDayPeriod: boolean;
-}
 
 export interface RowTimes {
   start: Instant;
   utcOffsetMin: number;
   /** A `Skip` says why there is no end. A feed does not need one. */
   end: Instant | Skip;
-}
-
-/**
- * True for a sheet of typed times such as `1:30` with nothing that proves a 24-hour clock. Reading
- * those as written would move afternoon naps into the night.
- */
-export function isDayPeriodRequired(rows: readonly ImportRow[]): boolean {
-  const hasTime = (predicate: (timestamp: Timestamp) => boolean): boolean =>
-    rows.some(({ start, end }) => (start && predicate(start)) || (end && predicate(end)));
-  const isSmallBareHour = ({ clock, dateText, timeOfDayMs }: Timestamp): boolean =>
-    clock === 'unknown' && dateText === '' && timeOfDayMs < DAY_MS / 3;
-  return hasTime(isSmallBareHour) && !hasTime(({ clock }) => clock === '24h');
 }
 
 function convertToInstant(
@@ -79,7 +61,8 @@ export function readRowTimes(row: ImportRow, conventions: TimeConventions): RowT
   if (!getOffsetMin) return { reason: 'invalidTimeZone', cellText: cells.timeZone };
 
   const { offset, timeOfDayMs } = row.start;
-  const startWallTime = startDate + timeOfDayMs;
+  const dayOffset = conventions.nextDayRows.has(row) ? 1 : 0;
+  const startWallTime = startDate + dayOffset * DAY_MS + timeOfDayMs;
   const start = convertToInstant(startWallTime, offset, getOffsetMin);
   const utcOffsetMin =
     offset === 'utc' ? getOffsetMin(start) : getMinutesBetween(start, startWallTime);

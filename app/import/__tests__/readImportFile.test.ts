@@ -24,6 +24,8 @@ test.each([
   ['notSleepFile', ['child_id,start,end,milestone', '4,2026-10-21 08:00,2026-10-21 08:10,']],
   ['severalSleepsPerRow', ['Date,Start,End,Start,End', '2026-10-21,09:20,10:30,14:00,14:45']],
   ['severalSleepsPerRow', ['Date,Wake,Nap 1,Nap 2,Bedtime', '2026-10-21,06:20,09:20,14:00,20:05']],
+  ['severalSleepsPerRow', ['Date,Nap start,Nap end,Bedtime', '2026-10-21,12:30,14:00,19:30']],
+  ['severalSleepsPerRow', ['Date,Wake up,Bedtime', '2026-10-21,06:20,20:05']],
   ['durationUnitMissing', ['Start,Duration', '2026-10-21 09:20,1.5']],
   ['durationUnitMissing', ['Start,Duration', '2026-10-21 09:20,4200']],
   ['noEntries', ['Type,Start,End', 'Bath,2026-10-21 18:00,18:15']],

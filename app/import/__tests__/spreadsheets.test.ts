@@ -9,6 +9,9 @@ test.each([
   ['Day,Bedtime,Wake time,Time asleep', '"Wed, 21 Oct 2026",20:05,06:20,10:15'],
   ['Start date,Start time,End date,End time', '21/10/2026,20:05,22/10/2026,06:20'],
   ['Date,Start,End,Feeds,Method', '2026-10-21,20:05,06:20,2,rocked'],
+  ['Date (dd/mm/yyyy),Start (24h),End (hh:mm)', '21/10/2026,2005,0620'],
+  ['Sleep date,Put down at,Asleep at,Woke at', '2026-10-21,19:40,20:05,06:20'],
+  ['Date,Awake time,Start,Duration (h:mm)', '2026-10-21,3:00,20:05,10:15'],
   ['Start,Duration', '2026-10-21 20:05,615'],
   ['Start,Duration', '2026-10-21 20:05,10:15'],
   ['Start,End,Duration', '2026-10-21 20:05,#####,10h 15m'],
@@ -39,18 +42,45 @@ test('takes the kind from the type column', async () => {
   expect(sessions.map((session) => session.kind)).toEqual(['nap', 'night']);
 });
 
-test.each(['Nappy', 'No nap', 'Night feed', 'Bedtime routine'])(
-  'does not read the activity %s as a sleep',
-  async (activity) => {
-    const preview = await previewLines([
-      'Activity,Start,End',
-      'Sleep,2026-10-21 09:20,10:30',
-      `${activity},2026-10-21 19:00,19:20`,
-    ]);
+test.each([
+  ['Noon nap', 'nap'],
+  ['Nap (car)', 'nap'],
+  ['😴 Sleep', 'nap'],
+  ['Sleep - night', 'night'],
+])('reads the activity %s as a %s', async (activity, kind) => {
+  const preview = await previewLines(['Activity,Start,End', `${activity},2026-10-21 18:00,19:00`]);
 
-    expect(listSessions(preview)).toEqual([['nap', '2026-10-21 09:20', 70]]);
-  },
-);
+  expect(listSessions(preview)).toEqual([[kind, '2026-10-21 18:00', 60]]);
+});
+
+test('skips a row with a blank activity below another activity', async () => {
+  const { skippedRows } = await previewLines([
+    'Activity,Start,End',
+    'Sleep,2026-10-21 09:20,10:30',
+    'Bottle,2026-10-21 11:00,11:20',
+    ',2026-10-21 14:00,14:20',
+  ]);
+
+  expect(skippedRows).toMatchObject([{ lineNumber: 4, reason: 'missingActivity' }]);
+});
+
+test.each([
+  'Nappy',
+  'No nap',
+  'Failed nap',
+  'Nap attempt',
+  'Woke from nap',
+  'Night feed',
+  'Bedtime routine',
+])('does not read the activity %s as a sleep', async (activity) => {
+  const preview = await previewLines([
+    'Activity,Start,End',
+    'Sleep,2026-10-21 09:20,10:30',
+    `${activity},2026-10-21 19:00,19:20`,
+  ]);
+
+  expect(listSessions(preview)).toEqual([['nap', '2026-10-21 09:20', 70]]);
+});
 
 test('reads ratings as the app words them', async () => {
   const { sessions } = await previewLines([
@@ -59,17 +89,4 @@ test('reads ratings as the app words them', async () => {
   ]);
 
   expect(sessions).toMatchObject([{ ease: 'effort', mood: 'calm' }]);
-});
-
-test('skips times without am or pm when nothing shows a 24-hour clock', async () => {
-  const { skippedRows } = await previewLines([
-    'Date,Start,End',
-    '2026-10-21,1:15,2:30',
-    '2026-10-22,1:15 pm,2:30',
-  ]);
-
-  expect(skippedRows).toMatchObject([
-    { lineNumber: 2, reason: 'missingDayPeriod', cellText: '1:15' },
-    { lineNumber: 3, reason: 'missingDayPeriod', cellText: '2:30' },
-  ]);
 });

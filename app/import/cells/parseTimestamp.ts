@@ -32,6 +32,11 @@ function normalizePartOrder(text: string): string {
     .replace(/(?:下午|午後|오후) ?([\d:]+)$/, ' $1 pm');
 }
 
+/** Rewrites `noon` and `1930` in the form of `TIMESTAMP_PATTERN`. */
+function normalizeSpelling(text: string): string {
+  return text.replace(/^(?:12 )?noon$/i, '12 pm').replace(/^(\d\d)(\d\d)$/, '$1:$2');
+}
+
 function parseHour(hourText: string, dayPeriod: string | undefined): number | null {
   const hour = Number(hourText);
   if (dayPeriod === undefined) return hour;
@@ -40,9 +45,17 @@ function parseHour(hourText: string, dayPeriod: string | undefined): number | nu
   return (hour % 12) + (isAfternoon ? 12 : 0);
 }
 
-function getClock(hourText: string, dayPeriod: string | undefined): Timestamp['clock'] {
+/** A spreadsheet saves a typed `1:30` as `01:30`, so a leading zero counts only beside a date. */
+function getClock(
+  hourText: string,
+  dayPeriod: string | undefined,
+  dateText: string,
+): Timestamp['clock'] {
   if (dayPeriod !== undefined) return '12h';
-  return hourText.startsWith('0') || Number(hourText) > 12 ? '24h' : 'unknown';
+  const hour = Number(hourText);
+  return hour === 0 || hour > 12 || (hourText.startsWith('0') && dateText !== '')
+    ? '24h'
+    : 'unknown';
 }
 
 function parseOffset(sign: string, hours = '0', minutes = '0'): number {
@@ -60,7 +73,7 @@ function parseSerialNumber(text: string): Timestamp | null {
 
 /** Null unless `text` ends with a valid time of day. */
 export function parseTimestamp(text: string): Timestamp | null {
-  const match = TIMESTAMP_PATTERN.exec(normalizePartOrder(text));
+  const match = TIMESTAMP_PATTERN.exec(normalizePartOrder(normalizeSpelling(text)));
   if (!match) return parseSerialNumber(text);
 
   const [, prefix = '', hourText = '', minuteText, secondText, dayPeriod, utc, sign] = match;
@@ -77,7 +90,7 @@ export function parseTimestamp(text: string): Timestamp | null {
   const timeOfDayMs = hour * HOUR_MS + minute * MINUTE_MS + second * SECOND_MS;
   if (timeOfDayMs > DAY_MS) return null;
 
-  const timestamp = { dateText, timeOfDayMs, clock: getClock(hourText, dayPeriod) };
+  const timestamp = { dateText, timeOfDayMs, clock: getClock(hourText, dayPeriod, dateText) };
   if (sign === undefined) return { ...timestamp, offset: utc === undefined ? null : 'utc' };
   const offset = parseOffset(sign, match[8], match[9]);
   return offset >= -12 * 60 && offset <= 14 * 60 ? { ...timestamp, offset } : null;

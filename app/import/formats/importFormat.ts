@@ -44,8 +44,8 @@ export interface ImportFormat {
   sidePatterns?: { leftSide: RegExp; rightSide: RegExp };
 }
 
-/** `Morning nap` and `Nap 2` are naps. `Nappy`, `No nap` and `Night feed` match neither kind. */
+/** `Noon nap` and `Nap (car)` are naps. `Nappy`, `Failed nap` and `Night feed` match neither kind. */
 export const KIND_PATTERNS: Record<SleepKind, RegExp> = {
-  nap: /^(?!no|skipped|refused)\w*nap(s|time)?\d*$|^day(time)?(sleep)?$/,
-  night: /^(over)?night(time)?(sleep)?\d*$|^bed(time)?$/,
+  nap: /^(?!no\d*nap|pre|post|.*(skip|refus|fail|miss|attempt|routine|feed|bottle|w[ao]ke)).*nap(?!p[yi])|^day(time)?(sleep)?$/,
+  night: /^\W*((sleep|over)?night(time)?(sleep)?\d*|bed(time)?)\W*$/,
 };

@@ -1,8 +1,29 @@
 import { type ImportFormat, KIND_PATTERNS } from './importFormat';
 
-const START_NAMES = ['Start', 'Started', 'Begin', 'Sleep start', 'Nap start', 'From'];
+const START_NAMES = [
+  'Start',
+  'Started',
+  'Begin',
+  'Began',
+  'Sleep onset',
+  'Nap began',
+  'Sleep start',
+  'Nap start',
+  'From',
+];
 const ASLEEP_NAMES = ['Fell asleep', 'Went to sleep'];
-const END_NAMES = ['End', 'Ended', 'Stop', 'Finish', 'Sleep end', 'Nap end', 'To', 'Until'];
+const END_NAMES = [
+  'End',
+  'Ended',
+  'Stop',
+  'Finish',
+  'Sleep end',
+  'Sleep offset',
+  'Nap end',
+  'Nap ended',
+  'To',
+  'Until',
+];
 const AWAKE_NAMES = ['Woke up', 'Woke', 'Wake up', 'Wake', 'Awake', 'Up'];
 const DURATION_NAMES = ['Duration', 'Length', 'Sleep duration', 'Sleep length', 'Nap length'];
 const DURATION_UNITS = ['min', 'mins', 'minutes', 'h', 'hr', 'hrs', 'hours', 'sec', 'seconds'];
@@ -20,8 +41,6 @@ function listTimeHeaders(names: readonly string[]): string[] {
 const DURATION_HEADERS = [
   ...DURATION_NAMES.flatMap((name) => [
     ...DURATION_UNITS.flatMap((unit) => [`${name} (${unit})`, `${name} in ${unit}`]),
-    `${name} (h:mm)`,
-    `${name} (hh:mm)`,
     name,
   ]),
   ...DURATION_UNITS.flatMap((unit) => [unit, `${unit} slept`, `Slept (${unit})`]),
@@ -37,11 +56,12 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
     start: [
       ...listTimeHeaders([...START_NAMES, ...ASLEEP_NAMES]),
       'Asleep',
+      'Asleep at',
       // `Time asleep` and `Sleep time` come late, because some sheets keep a duration there.
       ...listTimeHeaders(['Bed', 'Put down', 'Down', 'Asleep', 'Sleep']),
       ...['Date and time', 'Date time', 'Timestamp', 'Time', 'Start date', 'Date'],
     ],
-    startDate: ['Start date', 'Date', 'Day'],
+    startDate: ['Start date', 'Date', 'Sleep date', 'Day'],
     end: [...listTimeHeaders([...END_NAMES, ...AWAKE_NAMES]), 'End date'],
     endDate: ['End date', 'Wake date'],
     duration: DURATION_HEADERS,
@@ -53,7 +73,7 @@ export const SPREADSHEET_FORMAT: ImportFormat = {
   requiredFields: [],
   activityPatterns: {
     sleep: new RegExp(
-      `^(a?sleep|sleeping|slept)?$|${KIND_PATTERNS.nap.source}|${KIND_PATTERNS.night.source}`,
+      `^$|^\\W*(a?sleep|sleeping|slept)\\W*$|${KIND_PATTERNS.nap.source}|${KIND_PATTERNS.night.source}`,
     ),
   },
 };

@@ -14,6 +14,8 @@ test.each([
   ['8pm', toMs(20, 0)],
   ['12:05 am', toMs(0, 5)],
   ['12:05 pm', toMs(12, 5)],
+  ['Noon', toMs(12, 0)],
+  ['2005', toMs(20, 5)],
   ['24:00', toMs(24, 0)],
 ])('reads the time %s', (text, timeOfDayMs) => {
   expect(parseTimestamp(text)).toMatchObject({ dateText: '', timeOfDayMs });
