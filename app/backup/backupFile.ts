@@ -7,7 +7,7 @@ import { parseJson } from '@/app/storage/JsonStore';
 import { babySchema, feedSchema, sessionSchema, settingsSchema } from '@/app/storage/schemas';
 
 import type { Backup } from './backup';
-import { isValidBackup } from './isValidBackup';
+import { isValidBackup, isValidFeed, isValidSession } from './isValidBackup';
 
 export const BACKUP_MIME_TYPE = 'application/json';
 export const MAX_BACKUP_SIZE_MB = 50;
@@ -31,8 +31,18 @@ export function getBackupFileName(backup: Backup): string {
   return `${FORMAT_NAME}-${toCalendarDate(backup.createdAt)}.json`;
 }
 
+/**
+ * Leaves out a record that is outside the limits, such as one from a clock reset to 1970, because
+ * `parseBackup` would refuse the whole file for it.
+ */
 export function serializeBackup(backup: Backup): string {
-  return JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, ...backup });
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    ...backup,
+    sessions: backup.sessions.filter(isValidSession),
+    feeds: backup.feeds.filter(isValidFeed),
+  });
 }
 
 /** Accepts the whole of `text` or none of it. */

@@ -14,8 +14,17 @@ import type { Backup } from './backup';
 
 const UTC_OFFSET_MIN_RANGE = { min: -24 * 60, max: 24 * 60 };
 
+function hasValidVersion({ id, updatedAt }: VersionedRecord): boolean {
+  return isUuid(id) && isSupportedInstant(updatedAt);
+}
+
+function hasValidOffset({ utcOffsetMin }: SleepSession | Feed): boolean {
+  return isIntegerInRange(utcOffsetMin ?? 0, UTC_OFFSET_MIN_RANGE);
+}
+
 function isValidBaby(baby: Baby): boolean {
   return (
+    hasValidVersion(baby) &&
     !baby.deleted &&
     isSupportedInstant(baby.createdAt) &&
     !validateBabyProfile(baby, { now: baby.updatedAt, previous: baby })
@@ -26,24 +35,27 @@ function isValidWindowEdge(instant: Instant | null): boolean {
   return instant === null || isSupportedInstant(instant);
 }
 
-function isValidSession(session: SleepSession): boolean {
+export function isValidSession(session: SleepSession): boolean {
   return (
+    hasValidVersion(session) &&
+    hasValidOffset(session) &&
     isValidWindowEdge(session.suggestedWindowStart) &&
     isValidWindowEdge(session.suggestedWindowEnd) &&
     !validateSessionTimes(session, { now: session.updatedAt, previous: session })
   );
 }
 
-function isValidFeed(feed: Feed): boolean {
-  return !validateFeed(feed, { now: feed.updatedAt, previous: feed });
+export function isValidFeed(feed: Feed): boolean {
+  return (
+    hasValidVersion(feed) &&
+    hasValidOffset(feed) &&
+    !validateFeed(feed, { now: feed.updatedAt, previous: feed })
+  );
 }
 
 /** An id is unique for one baby only: records keep theirs when a baby gets a new id. */
-function hasValidVersions(records: readonly (VersionedRecord & { babyId?: string })[]): boolean {
-  return (
-    records.every(({ id, updatedAt }) => isUuid(id) && isSupportedInstant(updatedAt)) &&
-    new Set(records.map(({ babyId, id }) => `${babyId}/${id}`)).size === records.length
-  );
+function hasUniqueIds(records: readonly { id: string; babyId?: string }[]): boolean {
+  return new Set(records.map(({ babyId, id }) => `${babyId}/${id}`)).size === records.length;
 }
 
 /** Whether every record keeps the app's limits and belongs to one of the backup's babies. */
@@ -51,13 +63,10 @@ export function isValidBackup({ createdAt, babies, sessions, feeds }: Backup): b
   const babyIds = new Set(babies.map(({ id }) => id));
   return (
     isSupportedInstant(createdAt) &&
-    [babies, sessions, feeds].every(hasValidVersions) &&
+    [babies, sessions, feeds].every(hasUniqueIds) &&
     babies.every(isValidBaby) &&
     sessions.every(isValidSession) &&
     feeds.every(isValidFeed) &&
-    [...sessions, ...feeds].every(
-      ({ babyId, utcOffsetMin }) =>
-        babyIds.has(babyId) && isIntegerInRange(utcOffsetMin ?? 0, UTC_OFFSET_MIN_RANGE),
-    )
+    [...sessions, ...feeds].every(({ babyId }) => babyIds.has(babyId))
   );
 }

@@ -44,6 +44,15 @@ test('writes the format that it reads', () => {
   expect(JSON.parse(serializeBackup(parseBackup(BACKUP_TEXT).value))).toEqual(backupV1);
 });
 
+test('a nap logged while the clock was reset to 1970 does not make a backup unreadable', async () => {
+  const store = await openTestStore();
+  await store.tapStart('1970-01-01 00:10');
+  await store.tapEnd('1970-01-01 01:10');
+  const { value: nap } = await store.tapStart('13:00');
+  const text = serializeBackup(await store.actions.createBackup());
+  expect(parseBackup(text)).toMatchObject({ value: { sessions: [nap] } });
+});
+
 test('names the file by its date', () => {
   expect(getBackupFileName(backupV1)).toBe('napling-backup-2027-01-09.json');
 });
@@ -119,7 +128,7 @@ test('refuses arbitrary text and JSON', () => {
 test('a file with one arbitrary value is refused, or restores to a store that reopens', async () => {
   const paths = fc.constantFrom(...listPaths(backupV1));
   const instants = fc.integer({ min: 0, max: Date.UTC(2200, 0, 1) });
-  const values = fc.oneof(fc.jsonValue({ maxDepth: 1 }), instants, fc.nat(50));
+  const values = fc.oneof(fc.jsonValue({ maxDepth: 1 }), instants, fc.nat(50), fc.double());
   await fc.assert(
     fc.asyncProperty(paths, values, async (path, value) => {
       const result = parseBackup(replaceValue(path, value));
