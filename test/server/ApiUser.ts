@@ -22,12 +22,21 @@ export interface ApiUser {
 }
 
 export function connectInMemory(server: InMemoryServer): ServerConnection {
-  return { transport: new FakeNetwork(server), getSignInCode: (email) => server.getSignInCode(email) };
+  return {
+    transport: new FakeNetwork(server),
+    getSignInCode: (email) => server.getSignInCode(email),
+  };
 }
 
-export function createApiClient({ transport }: { transport: Transport }, token = 'no-token'): ApiClient {
+export function createApiClient(
+  { transport }: { transport: Transport },
+  token = 'no-token',
+): ApiClient {
   return new ApiClient(
-    new HttpClient(transport, { requireToken: async () => token, invalidateToken: async () => undefined }),
+    new HttpClient(transport, {
+      requireToken: async () => token,
+      invalidateToken: async () => undefined,
+    }),
   );
 }
 
@@ -41,6 +50,13 @@ export async function createApiUser(connection: ServerConnection, email: string)
     api,
     email,
     syncBaby: (babyId, changes) =>
-      api.exchangeChanges({ babyId, cursor: null, baby: null, sessions: [], feeds: [], ...changes }),
+      api.exchangeChanges({
+        babyId,
+        cursor: null,
+        baby: null,
+        sessions: [],
+        feeds: [],
+        ...changes,
+      }),
   };
 }

@@ -2,7 +2,12 @@ import type { ApiTypes } from '@/app/api/schemas';
 import type { Account } from '@/app/domain/sharing';
 import { type Clock, systemClock } from '@/app/services/clock';
 import type { Socket } from '@/app/services/network/transport';
-import type { FakeRequest, FakeResponse, FakeServer, SocketClient } from '@/dev/standIns/network/fakeServer';
+import type {
+  FakeRequest,
+  FakeResponse,
+  FakeServer,
+  SocketClient,
+} from '@/dev/standIns/network/fakeServer';
 
 import { Accounts } from './inMemory/Accounts';
 import { Babies } from './inMemory/Babies';
@@ -33,7 +38,10 @@ export class InMemoryServer implements FakeServer {
       const body = this.runRoute(route, request);
       this.sockets.closeUnauthorizedSockets();
       if (body === undefined) return { status: 204 };
-      return { status: route === 'POST /babies/{id}/reports' ? 201 : 200, body: JSON.stringify(body) };
+      return {
+        status: route === 'POST /babies/{id}/reports' ? 201 : 200,
+        body: JSON.stringify(body),
+      };
     } catch (error) {
       if (error instanceof RouteError) return error.response;
       throw error;
@@ -61,8 +69,10 @@ export class InMemoryServer implements FakeServer {
 
   private runRoute(route: string, request: FakeRequest): unknown {
     const { accounts, babies } = this;
-    if (route === 'POST /auth/code') return accounts.requestCode(parseBody<'CodeRequest'>(request).email);
-    if (route === 'POST /auth/verify') return accounts.verifyCode(parseBody<'VerifyRequest'>(request));
+    if (route === 'POST /auth/code')
+      return accounts.requestCode(parseBody<'CodeRequest'>(request).email);
+    if (route === 'POST /auth/verify')
+      return accounts.verifyCode(parseBody<'VerifyRequest'>(request));
 
     const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
     const account = accounts.findAccount(token);
@@ -101,7 +111,10 @@ export class InMemoryServer implements FakeServer {
     }
   }
 
-  private exchangeChanges(account: Account, request: ApiTypes['SyncRequest']): ApiTypes['SyncResponse'] {
+  private exchangeChanges(
+    account: Account,
+    request: ApiTypes['SyncRequest'],
+  ): ApiTypes['SyncResponse'] {
     const previousRevision = this.babies.findBaby(request.babyId)?.recordLog.revision;
     const response = this.babies.exchangeChanges(account, request);
     if (this.getRecordLog(request.babyId).revision !== previousRevision) {

@@ -39,7 +39,8 @@ export class Babies {
 
   exchangeChanges(account: Account, request: ApiTypes['SyncRequest']): ApiTypes['SyncResponse'] {
     const { babyId, cursor, baby, sessions, feeds } = request;
-    if (sessions.length + feeds.length > MAX_REQUEST_RECORDS) throw new RouteError('payloadTooLarge');
+    if (sessions.length + feeds.length > MAX_REQUEST_RECORDS)
+      throw new RouteError('payloadTooLarge');
     if (cursor === null && baby && !this.findBaby(babyId)) this.createBaby(account, babyId);
     return this.getBabyOf(account.userId, babyId).recordLog.exchangeChanges(request);
   }
@@ -53,7 +54,9 @@ export class Babies {
 
   joinBaby(account: Account, codeText: string): ApiTypes['Share'] {
     const code = codeText.toUpperCase().replace(/[^A-Z0-9]/g, '');
-    const baby = this.babies.find(({ inviteCode, members }) => inviteCode === code && members.length > 0);
+    const baby = this.babies.find(
+      ({ inviteCode, members }) => inviteCode === code && members.length > 0,
+    );
     if (!baby) throw new RouteError('invalidJoinCode');
     if (!baby.findMember(account.userId)) {
       baby.addMember(account, 'partner');
@@ -63,7 +66,9 @@ export class Babies {
   }
 
   private createBaby(account: Account, babyId: string): void {
-    const ownedBabies = this.babies.filter((baby) => baby.findMember(account.userId)?.role === 'owner');
+    const ownedBabies = this.babies.filter(
+      (baby) => baby.findMember(account.userId)?.role === 'owner',
+    );
     if (ownedBabies.length >= MAX_OWNED_BABIES) throw new RouteError('babyLimitReached');
     const baby = new ServerBaby(babyId, this.clock);
     baby.addMember(account, 'owner');

@@ -30,7 +30,13 @@ export class RecordLog {
     return groupRecords([...this.rows.values()].map(({ record }) => record));
   }
 
-  exchangeChanges({ babyId, cursor, baby, sessions, feeds }: ApiTypes['SyncRequest']): ApiTypes['SyncResponse'] {
+  exchangeChanges({
+    babyId,
+    cursor,
+    baby,
+    sessions,
+    feeds,
+  }: ApiTypes['SyncRequest']): ApiTypes['SyncResponse'] {
     const cursorRevision = cursor === null ? 0 : this.parseCursor(cursor);
     const rejected: ApiTypes['Rejection'][] = [];
     const winners = new Set<ApiRecord>();
@@ -82,7 +88,8 @@ export class RecordLog {
     if (!/^\d+\.\d+\.\d+$/.test(cursor)) throw new RouteError('invalidCursor');
     const [epoch, revision = 0, purgedRevision = 0] = cursor.split('.').map(Number);
     if (epoch !== this.epoch || revision > this.revision) throw new RouteError('cursorConflict');
-    if (Math.max(revision, purgedRevision) < this.purgedRevision) throw new RouteError('cursorExpired');
+    if (Math.max(revision, purgedRevision) < this.purgedRevision)
+      throw new RouteError('cursorExpired');
     return revision;
   }
 }
