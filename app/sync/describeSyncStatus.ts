@@ -48,7 +48,7 @@ export function describeSyncStatus(
     case 'deviceOnly':
       return { title: 'This phone only', message: 'Napling sends nothing anywhere.' };
     case 'notUploaded':
-      return { title: 'This phone only', message: `${log} isn’t being synced.` };
+      return { title: 'Not synced', message: `${log} isn’t being synced.` };
     case 'signInRequired':
       return {
         title: 'Sign in again',

@@ -50,7 +50,10 @@ const OPERATIONS = [
   {
     name: 'a pull',
     writeCount: 8,
-    run: (store) => store.exchangeChanges({ ...changedRecords, baby: renamedBaby }),
+    run(store) {
+      const isBehind = store.getState().shares[BABY_ID].cursor === 'cursor-1';
+      return store.exchangeChanges(isBehind ? { ...changedRecords, baby: renamedBaby } : {});
+    },
   },
   {
     name: 'an import',
