@@ -165,6 +165,17 @@ describe('the Android project', () => {
     assert.deepEqual(includedPaths, ['RKStorage', 'RKStorage', 'RKStorage']);
   });
 
+  test('links the listener that keeps the navigation bar on the theme', () => {
+    assert.match(resolveModules('android'), /"app\.napling\.navigationbar\.NavigationBarPackage"/);
+  });
+
+  test("gives the system's dialogs an accent colour for each theme", () => {
+    const values = ['values/styles', 'values/colors', 'values-night/colors'].flatMap((name) =>
+      findMatches(readOutput(`${ANDROID_RESOURCES}/${name}.xml`), /"colorAccent">(.+?)</g),
+    );
+    assert.deepEqual(values, ['@color/colorAccent', '#6E58C9', '#B9A8F5']);
+  });
+
   test('has a dark splash screen and window', () => {
     const colors = readOutput(`${ANDROID_RESOURCES}/values/colors.xml`);
     const pattern = /"(?:splashscreen_background|activityBackground)">(#\w+)/g;
