@@ -29,7 +29,8 @@ export function HomeControls({ openSession, kind, onKindChange }: HomeControlsPr
   const navigation = useAppNavigation();
   return (
     <View className="z-10 flex-row flex-wrap items-center gap-2 px-4 pt-2">
-      <SleepKindControl value={kind} onChange={onKindChange} className="grow" />
+      {/* Without a basis, a phone gives a view with growing children the whole line. */}
+      <SleepKindControl value={kind} onChange={onKindChange} className="grow basis-44" />
       <PillButton
         icon="water-outline"
         label="Feed"
