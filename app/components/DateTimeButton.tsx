@@ -39,7 +39,7 @@ export function DateTimeButton({
       <ValueButton
         label={label}
         value={text}
-        placeholder={mode === 'date' ? 'Choose a date' : 'Time'}
+        placeholder={mode === 'date' ? 'Choose a date' : 'Choose a time'}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         hasError={hasError}
         onPress={openPicker}

@@ -1,16 +1,24 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayoutSize } from '@/app/hooks/useLayoutSize';
+import { useOverflow } from '@/app/hooks/useOverflow';
 
 /** Room for the hint or error below a field. */
 const INPUT_MARGIN = 36;
 
+interface FormScrollViewProps {
+  /** Without a footer below it, the content scrolls under the home indicator. */
+  hasFooter: boolean;
+  children: ReactNode;
+}
+
 /** Keeps the focused field in view when the keyboard makes this view shorter. */
-export function FormScrollView({ children }: { children: ReactNode }): ReactElement {
+export function FormScrollView({ hasFooter, children }: FormScrollViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const [{ height: viewportHeight }, measureViewport] = useLayoutSize();
+  const { hasOverflow, viewportHeight, measureViewport, measureContent } = useOverflow();
 
   useEffect(() => {
     const scrollToFocusedInput = (): void => {
@@ -33,9 +41,15 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactElem
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       onLayout={measureViewport}
+      className={`border-divider ${hasFooter && hasOverflow ? 'border-b' : ''}`}
       contentContainerClassName="grow"
     >
-      <View ref={contentRef} className="grow gap-4 px-4 pb-6 pt-2">
+      <View
+        ref={contentRef}
+        onLayout={measureContent}
+        className="grow gap-4 px-4 pt-2"
+        style={{ paddingBottom: 24 + (hasFooter ? 0 : insets.bottom) }}
+      >
         {children}
       </View>
     </ScrollView>

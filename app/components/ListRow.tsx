@@ -20,8 +20,12 @@ interface RowContentProps {
 function RowContent({ label, icon, description, value, tone }: RowContentProps): ReactElement {
   return (
     <>
-      {icon && <IconCircle name={icon} />}
-      <View className="flex-1">
+      {icon && (
+        <View className={description === undefined ? '' : 'self-start pt-1.5'}>
+          <IconCircle name={icon} />
+        </View>
+      )}
+      <View className="flex-1 py-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="heading" tone={tone} className="shrink text-[16px] leading-[22px]">
             {label}

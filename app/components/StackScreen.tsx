@@ -27,7 +27,10 @@ export function StackScreen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+    <View
+      className="flex-1"
+      style={{ paddingTop: insets.top, paddingBottom: footer ? insets.bottom : 0 }}
+    >
       <SkyBackground />
       {/* Android draws edge to edge and does not resize the window, so both systems need padding. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -38,8 +41,8 @@ export function StackScreen({
           </Text>
           {headerAction}
         </View>
-        <FormScrollView>{children}</FormScrollView>
-        {footer && <View className="gap-2.5 px-4 pb-3 pt-2">{footer}</View>}
+        <FormScrollView hasFooter={Boolean(footer)}>{children}</FormScrollView>
+        {footer && <View className="gap-2.5 px-4 py-3">{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

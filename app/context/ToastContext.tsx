@@ -17,6 +17,8 @@ interface ToastState {
   toast: Toast | null;
   showToast(toast: Toast): void;
   hideToast(): void;
+  /** Hides the toast unless it is persistent. */
+  hideTimedToast(): void;
 }
 
 function createToastStore(screenReader: ScreenReader): StoreApi<ToastState> {
@@ -27,6 +29,7 @@ function createToastStore(screenReader: ScreenReader): StoreApi<ToastState> {
       set({ toast });
     },
     hideToast: () => set({ toast: null }),
+    hideTimedToast: () => set(({ toast }) => ({ toast: toast?.isPersistent ? toast : null })),
   }));
 }
 

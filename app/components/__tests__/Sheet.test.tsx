@@ -61,6 +61,15 @@ test('a link to Home hides the sheet of another tab', async () => {
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
+test('opening a sheet hides an earlier Undo', async () => {
+  await renderApp();
+  await pressButton('Start nap');
+
+  await pressButton('Adjust the start');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('a toast shows above an open sheet', async () => {
   const app = await renderNapping();
   await pressButton('End sleep');

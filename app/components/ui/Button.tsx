@@ -28,14 +28,15 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { palette } = useTheme();
-  const { fill, tone } = useButtonColors(variant);
+  const { fill, tone } = useButtonColors(variant, isDisabled);
+  const opacity = isBusy ? 'data-[disabled=true]:opacity-100' : 'data-[disabled=true]:opacity-70';
   return (
     <Pressable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-button px-5 py-2 ${fill} ${className}`}
+      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-button px-5 py-2 ${fill} ${opacity} ${className}`}
     >
       {isBusy && <ActivityIndicator color={palette[tone]} />}
       {icon && !isBusy && <Icon name={icon} color={tone} />}

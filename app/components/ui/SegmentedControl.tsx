@@ -49,7 +49,12 @@ export function SegmentedControl<T>({
           >
             {isSelected && <View className={`absolute inset-1 rounded-full ${selectionFill}`} />}
             {option.icon && <Icon name={option.icon} size={17} color={tone} />}
-            <Text variant="strong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="strong"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={options.length > 2 ? 1.3 : 1.5}
+            >
               {option.label}
             </Text>
           </Pressable>

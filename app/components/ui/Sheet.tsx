@@ -1,7 +1,8 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 
 import { useSheetPortal } from '@/app/context/SheetContext';
+import { useToastState } from '@/app/context/ToastContext';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useSheetMotion } from './useSheetMotion';
@@ -13,6 +14,11 @@ interface SheetProps extends Omit<SheetPanelProps, 'motion'> {
 
 function VisibleSheet({ onClose, ...panelProps }: SheetProps): null {
   const motion = useSheetMotion(onClose);
+  const hideTimedToast = useToastState((state) => state.hideTimedToast);
+
+  // An earlier Undo would lie over the sheet's own buttons.
+  useEffect(() => hideTimedToast(), [hideTimedToast]);
+
   useSheetPortal(
     <NavigationContext value={use(NavigationContext)}>
       <SheetPanel {...panelProps} motion={motion} />

@@ -12,7 +12,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/app/context/RuntimeContext';
-import { useLayoutSize } from '@/app/hooks/useLayoutSize';
+import { useOverflow } from '@/app/hooks/useOverflow';
 
 import { RaisedSurfaceContext } from './surface';
 import { Text } from './Text';
@@ -52,10 +52,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [viewportSize, measureViewport] = useLayoutSize();
-  const [contentSize, measureContent] = useLayoutSize();
-  // Each height is rounded to a pixel, so equal ones can differ by a fraction of a point.
-  const isScrollable = contentSize.height - viewportSize.height > 1;
+  const { hasOverflow, measureViewport, measureContent } = useOverflow();
 
   return (
     <>
@@ -85,7 +82,7 @@ export function SheetPanel({
               onLayout={measureViewport}
               className="grow-0"
             >
-              <GestureDetector gesture={createDragGesture().enabled(!isScrollable && !hasWheel)}>
+              <GestureDetector gesture={createDragGesture().enabled(!hasOverflow && !hasWheel)}>
                 <View
                   collapsable={false}
                   onLayout={measureContent}

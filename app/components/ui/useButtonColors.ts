@@ -9,8 +9,10 @@ interface ButtonColors {
   tone: Tone;
 }
 
-export function useButtonColors(variant: ButtonVariant): ButtonColors {
+export function useButtonColors(variant: ButtonVariant, isDisabled = false): ButtonColors {
   const controlFill = useControlFill();
+  if (isDisabled) return { fill: controlFill, tone: 'muted' };
+
   const colors: Record<ButtonVariant, ButtonColors> = {
     primary: { fill: 'bg-button', tone: 'onButton' },
     secondary: { fill: controlFill, tone: 'foreground' },

@@ -10,13 +10,13 @@ import { useNow } from '../useNow';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
-function renderNow({ isFocused = true, isForeground = true } = {}) {
+function renderNow({ isFocused = true, isForeground = true, origin } = {}) {
   useIsFocused.mockReturnValue(isFocused);
   const appLifecycle = new FakeAppLifecycle();
   appLifecycle.setForeground(isForeground);
   const runtime = { services: { clock: systemClock, appLifecycle } };
   const wrapper = ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>;
-  return { appLifecycle, ...renderHook(() => useNow(), { wrapper }) };
+  return { appLifecycle, ...renderHook(() => useNow(60_000, origin), { wrapper }) };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: parseTime('23:59:40') }));
@@ -28,6 +28,14 @@ test('advances when the minute changes', () => {
   act(() => jest.advanceTimersByTime(20_000));
 
   expect(result.current).toBe(parseTime('2027-01-10 00:00'));
+});
+
+test('advances a whole minute after its origin', () => {
+  const { result } = renderNow({ origin: parseTime('23:10:45') });
+
+  act(() => jest.advanceTimersByTime(5_000));
+
+  expect(result.current).toBe(parseTime('23:59:45'));
 });
 
 test.each([

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SkyBackground } from '@/app/components/artwork/SkyBackground';
 import { useTheme } from '@/app/context/ThemeContext';
 import { getGuidanceState } from '@/app/domain/suggestions/guidanceState';
+import { MINUTE_MS } from '@/app/domain/time';
 import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
 import { DIM_PALETTE } from '@/app/theme/palettes';
@@ -19,7 +20,7 @@ export function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isDim = useTheme().palette === DIM_PALETTE;
   const log = useSelectedLog();
-  const now = useNow();
+  const now = useNow(MINUTE_MS, log.openSession?.start);
   const guidance = getGuidanceState(log, now);
   const [kind, setKind] = useSleepKind(log, guidance);
 

@@ -59,10 +59,10 @@ test('a pressed button dims', async () => {
 });
 
 test('a disabled button dims further', async () => {
-  await renderApp({ babies: [] });
-  await pressButton('Join or sign in');
+  await renderApp({ sessions: [buildSleepSession('09:00', '10:00')] });
+  await openTab('Timeline');
 
-  expect(getButton('Join')).toHaveStyle({ opacity: expect.closeTo(0.4) });
+  expect(getButton('Next week')).toHaveStyle({ opacity: expect.closeTo(0.4) });
 });
 
 test('a focused field gets a border', async () => {
