@@ -3,9 +3,10 @@ import { DEFAULT_SETTINGS } from '@/app/domain/settings';
 import type { Page } from '@playwright/test';
 
 import { createScenario } from '@/dev/demo/scenarios';
-import { openTab, pressButton } from '@/dev/playwright/openPreview';
+import { pressButton } from '@/dev/playwright/openPreview';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
 const { now, seed } = createScenario('twins');
 const BACKUP_TEXT = serializeBackup({
@@ -16,10 +17,7 @@ const BACKUP_TEXT = serializeBackup({
   feeds: seed.feeds,
 });
 
-async function openBackup(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Backup');
-}
+const openBackup = openFromTab('Settings', 'Backup');
 
 async function chooseBackup(page: Page, text = BACKUP_TEXT): Promise<void> {
   await openBackup(page);

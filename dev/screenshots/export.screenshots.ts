@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pickValue, pressButton } from '@/dev/playwright/openPreview';
+import { pickValue, pressButton } from '@/dev/playwright/openPreview';
 import { signInPreview } from '@/dev/playwright/routeToInMemoryServer';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
 const DEMO = { scenario: 'upcoming' } as const;
 
-async function openExport(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Export a report');
-}
+const openExport = openFromTab('Settings', 'Export a report');
 
 async function openSyncedExport(page: Page): Promise<void> {
   await signInPreview(page);

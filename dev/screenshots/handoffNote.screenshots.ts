@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { openTab, pressButton } from '@/dev/playwright/openPreview';
-
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
-async function openNote(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Handoff note/);
-}
+const openNote = openFromTab('Settings', /^Handoff note/);
 
 defineScreenshot('note-empty', { scenario: 'first-launch' }, openNote);
 defineScreenshot('note-written', { scenario: 'upcoming' }, openNote);

@@ -25,6 +25,12 @@ defineScreenshot('home-undo', { scenario: 'window-open' }, (page) =>
   pressButton(page, 'Start nap'),
 );
 
+defineScreenshot('home-first-sleep', { scenario: 'first-launch' }, async (page) => {
+  await pressButton(page, 'Start nap');
+  await page.evaluate(() => window.napling.clock.setNow(window.napling.clock.getNow() + 4000));
+  await pressButton(page, 'End sleep');
+});
+
 defineScreenshot('home-save-failed', { scenario: 'window-open' }, async (page) => {
   await page.evaluate(() => window.napling.standIns.keyValueStore.failWrites());
   await pressButton(page, 'Start nap');

@@ -4,9 +4,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { randomUUID } from 'node:crypto';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 import { generateHistory } from '../demo/generateHistory';
 import { createScenario } from '../demo/scenarios';
-import { openTab, pressButton } from '../playwright/openPreview';
+import { pressButton } from '../playwright/openPreview';
 
 const OPTIONS = { scenario: 'first-launch' } as const;
 
@@ -28,10 +29,7 @@ function buildHuckleberryExport(): string {
   ].join('\n');
 }
 
-async function openImport(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Import history');
-}
+const openImport = openFromTab('Settings', 'Import history');
 
 async function chooseFile(page: Page, name: string, text: string): Promise<void> {
   await openImport(page);

@@ -1,29 +1,22 @@
-import type { Page } from '@playwright/test';
-
-import { openTab, pressButton } from '@/dev/playwright/openPreview';
-
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
-/** Opens Settings, then presses each of `buttonNames` in turn. */
-function openSetting(...buttonNames: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    await openTab(page, 'Settings');
-    for (const name of buttonNames) await pressButton(page, name);
-  };
-}
-
-defineScreenshot('settings-device-only', { scenario: 'upcoming' }, openSetting());
+defineScreenshot('settings-device-only', { scenario: 'upcoming' }, openFromTab('Settings'));
 defineScreenshot(
   'settings-large-text',
   { scenario: 'long-name', hasLargeText: true },
-  openSetting(),
+  openFromTab('Settings'),
 );
-defineScreenshot('settings-theme', { scenario: 'upcoming' }, openSetting(/Theme/));
-defineScreenshot('settings-units', { scenario: 'upcoming' }, openSetting(/Units/));
-defineScreenshot('settings-profile', { scenario: 'premature' }, openSetting(/profile/));
+defineScreenshot('settings-theme', { scenario: 'upcoming' }, openFromTab('Settings', /Theme/));
+defineScreenshot('settings-units', { scenario: 'upcoming' }, openFromTab('Settings', /Units/));
+defineScreenshot('settings-profile', { scenario: 'premature' }, openFromTab('Settings', /profile/));
 defineScreenshot(
   'settings-remove-baby',
   { scenario: 'twins' },
-  openSetting(/profile/, /Remove from/),
+  openFromTab('Settings', /profile/, /Remove from/),
 );
-defineScreenshot('settings-add-baby', { scenario: 'upcoming' }, openSetting('Add a baby'));
+defineScreenshot(
+  'settings-add-baby',
+  { scenario: 'upcoming' },
+  openFromTab('Settings', 'Add a baby'),
+);

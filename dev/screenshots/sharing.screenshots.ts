@@ -9,6 +9,7 @@ import { openTab, pressButton } from '@/dev/playwright/openPreview';
 import { signInPreview } from '@/dev/playwright/routeToInMemoryServer';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
 const OTHER_BABY_ID = '00000000-0000-4000-8000-000000000002';
 
@@ -62,11 +63,6 @@ async function showInvite(page: Page): Promise<void> {
   await openSharingScreen(page, 'Partner');
   await pressButton(page, 'Invite a partner');
   await page.getByText('Send invite').waitFor();
-}
-
-async function openSettingsRow(page: Page, name: string): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, name);
 }
 
 defineScreenshot('sharing-storage-device-only', options, (page) =>
@@ -134,9 +130,10 @@ defineScreenshot('sharing-settings-partner', options, async (page) => {
   await joinAsPartner(page);
   await openTab(page, 'Settings');
 });
-defineScreenshot('sharing-privacy', options, (page) => openSettingsRow(page, 'Privacy'));
-defineScreenshot('sharing-delete-all', options, (page) => openSettingsRow(page, 'Delete all data'));
+defineScreenshot('sharing-privacy', options, openFromTab('Settings', 'Privacy'));
+defineScreenshot('sharing-delete-all', options, openFromTab('Settings', 'Delete all data'));
 defineScreenshot('sharing-delete-all-synced', options, async (page) => {
   await signInPreview(page);
-  await openSettingsRow(page, 'Delete all data');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Delete all data');
 });

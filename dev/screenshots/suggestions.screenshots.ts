@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createScenario } from '@/dev/demo/scenarios';
-import { openTab, pressButton, type PreviewOptions } from '@/dev/playwright/openPreview';
+import type { PreviewOptions } from '@/dev/playwright/openPreview';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
 /** A five-month-old's days for a baby of two months, whose bounds they exceed. */
 function createClampedOptions(): PreviewOptions {
@@ -12,10 +13,7 @@ function createClampedOptions(): PreviewOptions {
   return { seed: { ...seed, babies }, now: '2027-01-09T12:00' };
 }
 
-async function openHowItWorks(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'How it works');
-}
+const openHowItWorks = openFromTab('Settings', 'How it works');
 
 async function openDisclaimer(page: Page): Promise<void> {
   await openHowItWorks(page);
@@ -25,10 +23,7 @@ async function openDisclaimer(page: Page): Promise<void> {
     .scrollIntoViewIfNeeded();
 }
 
-async function openSuggestions(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Suggestions/);
-}
+const openSuggestions = openFromTab('Settings', /^Suggestions/);
 
 defineScreenshot('how-it-works', { scenario: 'upcoming' }, openHowItWorks);
 defineScreenshot('how-it-works-disclaimer', { scenario: 'adaptive', clock: '12h' }, openDisclaimer);

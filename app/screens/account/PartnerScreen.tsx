@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BabyControl } from '@/app/components/BabyControl';
 import { InfoRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
@@ -35,6 +36,7 @@ export function PartnerScreen(): ReactElement {
         )
       }
     >
+      {!isDeviceOnly && <BabyControl />}
       <SharingIntroduction />
       {!isDeviceOnly && <SyncStatusCard baby={baby} />}
       <ListSection>

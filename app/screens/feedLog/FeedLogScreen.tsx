@@ -32,7 +32,7 @@ export function FeedLogScreen({ route }: ScreenProps<'FeedLog'>): ReactElement {
 
   return (
     <StackScreen
-      title={feed ? 'Edit feed' : 'Log a feed'}
+      title={feed ? 'Edit feed' : 'Add a feed'}
       headerAction={<AmountUnitControl />}
       footer={
         <FormActions onSave={form.saveDraft} onDelete={feed && (() => form.deleteFeed(feed))} />

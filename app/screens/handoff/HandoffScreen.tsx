@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BabyControl } from '@/app/components/BabyControl';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { Text } from '@/app/components/ui/Text';
@@ -44,6 +45,7 @@ export function HandoffScreen(): ReactElement {
         }
       >
         <View className="gap-3">
+          <BabyControl />
           <CurrentStateCard handoff={handoff} />
           <View className="flex-row gap-3">
             <EventCard icon="sunny" title="Last wake" event={handoff.lastWake} />

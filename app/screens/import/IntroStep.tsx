@@ -12,9 +12,11 @@ import { SpreadsheetHelpSheet } from './SpreadsheetHelpSheet';
 import { StepFrame } from './StepFrame';
 
 export function IntroStep({ onChooseFile }: { onChooseFile(): void }): ReactElement {
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [isHelpOpen, setHelpOpen] = useState(false);
   return (
-    <StepFrame footer={<Button icon="folder-open" label="Choose a file" onPress={onChooseFile} />}>
+    <StepFrame
+      footer={<Button icon="folder-open-outline" label="Choose a file" onPress={onChooseFile} />}
+    >
       <EmptyState
         title="Bring your history"
         message="With past sleeps, suggestions are personal from the first day."
@@ -34,10 +36,10 @@ export function IntroStep({ onChooseFile }: { onChooseFile(): void }): ReactElem
           icon="grid"
           label="Your own spreadsheet"
           description="Or a CSV exported from Napling"
-          onPress={() => setIsHelpOpen(true)}
+          onPress={() => setHelpOpen(true)}
         />
       </ListSection>
-      {isHelpOpen && <SpreadsheetHelpSheet onClose={() => setIsHelpOpen(false)} />}
+      {isHelpOpen && <SpreadsheetHelpSheet onClose={() => setHelpOpen(false)} />}
     </StepFrame>
   );
 }

@@ -24,7 +24,9 @@ export function ProblemStep({
   return (
     <StepFrame
       announcement={problem.title}
-      footer={<Button icon="folder-open" label="Choose another file" onPress={onChooseFile} />}
+      footer={
+        <Button icon="folder-open-outline" label="Choose another file" onPress={onChooseFile} />
+      }
     >
       <EmptyState {...problem}>{fileName !== null && <FileLabel fileName={fileName} />}</EmptyState>
       {children}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/app/components/EmptyState';
 import { Button } from '@/app/components/ui/Button';
@@ -34,16 +35,16 @@ export function ResultStep({ receipt, babyName, onUndone }: ResultStepProps): Re
   const countText = formatRecordCounts(receipt.sessionIds.length, receipt.feedIds.length);
   const message = `Added to ${babyName}’s log:\n${countText}`;
   const footer = (
-    <>
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         variant="secondary"
-        icon="arrow-undo"
+
         label="Undo import"
         isBusy={undo.isPending}
         onPress={() => save(undo.mutateAsync)}
       />
-      <Button label="Done" onPress={navigation.goBack} />
-    </>
+      <Button label="Done" onPress={navigation.goBack} className="grow" />
+    </View>
   );
   return (
     <StepFrame announcement={message} footer={footer}>

@@ -25,7 +25,7 @@ export function InsightsContent({ log }: { log: BabyLog }): ReactElement {
   const insights = computeInsights(log, weekCount, now);
   return (
     <>
-      <TotalsGrid insights={insights} babyName={log.baby.name} />
+      <TotalsGrid insights={insights} />
       <Card className="gap-3 p-4 pt-2">
         <SegmentedControl
           label="Chart range"

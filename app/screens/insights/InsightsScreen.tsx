@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BabyControl } from '@/app/components/BabyControl';
 import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { TabScreen } from '@/app/components/TabScreen';
 import { PillButton } from '@/app/components/ui/PillButton';
@@ -18,6 +19,7 @@ export function InsightsScreen(): ReactElement {
   if (!isFullyLoaded || log.sessions.length === 0) {
     return (
       <TabScreen title="Insights">
+        <BabyControl />
         {isFullyLoaded ? <EmptyInsights babyName={log.baby.name} /> : <HistoryLoading />}
       </TabScreen>
     );
@@ -29,6 +31,7 @@ export function InsightsScreen(): ReactElement {
         <PillButton icon="share-outline" label="Export" onPress={() => navigate('Export')} />
       }
     >
+      <BabyControl />
       <InsightsContent log={log} />
     </TabScreen>
   );

@@ -6,7 +6,6 @@ import { Icon, type IconName } from '@/app/components/ui/Icon';
 import { Text } from '@/app/components/ui/Text';
 import type { SleepKind } from '@/app/domain/records';
 import type { Insights } from '@/app/domain/summaries/insights';
-import { useAppState } from '@/app/hooks/useAppState';
 
 import { describeTotals, type TotalText } from './describeTotals';
 
@@ -40,20 +39,13 @@ function TotalTile({ label, icon, kind, value, caption }: TotalTileProps): React
   );
 }
 
-export function TotalsGrid({
-  insights,
-  babyName,
-}: {
-  insights: Insights;
-  babyName: string;
-}): ReactElement {
-  const hasSeveralBabies = useAppState((state) => state.logs.length > 1);
+export function TotalsGrid({ insights }: { insights: Insights }): ReactElement {
   const text = describeTotals(insights);
   return (
     <View className="gap-2.5">
       <View className="-mt-1 flex-row flex-wrap items-baseline justify-between gap-x-3 px-1">
         <Text role="heading" variant="label" tone="muted" className="shrink">
-          {hasSeveralBabies ? `${babyName} · ${text.title}` : text.title}
+          {text.title}
         </Text>
         <Text variant="caption" tone="muted">
           {text.dates}

@@ -5,6 +5,7 @@ import { InfoRow } from '@/app/components/ListRow';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { useServices } from '@/app/context/RuntimeContext';
 import { MAX_LEAD_MIN } from '@/app/domain/settings';
+import { clampValue } from '@/app/domain/statistics';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
 import { useSave } from '@/app/hooks/useSave';
 
@@ -22,7 +23,7 @@ export function LeadTimeRow(): ReactElement {
 
   const changeLeadTime = (changeMin: number): Promise<void> =>
     save(async () => {
-      const nextLeadMin = Math.min(MAX_LEAD_MIN, Math.max(0, leadMin + changeMin));
+      const nextLeadMin = clampValue(leadMin + changeMin, 0, MAX_LEAD_MIN);
       await updateSettings({ leadMin: nextLeadMin });
       screenReader.announce(describeLeadTime(nextLeadMin));
     });

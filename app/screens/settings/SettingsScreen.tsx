@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BabyControl } from '@/app/components/BabyControl';
 import { LinkRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { TabScreen } from '@/app/components/TabScreen';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
   return (
     <TabScreen title="Settings">
+      <BabyControl />
       <View className="gap-5">
         <BabySection />
         <SharingSection />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { BabyControl } from '@/app/components/BabyControl';
 import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { TabScreen } from '@/app/components/TabScreen';
 import { PillButton } from '@/app/components/ui/PillButton';
@@ -17,7 +18,6 @@ import { OverlapReview } from './overlap/OverlapReview';
 import { Pager } from './Pager';
 import { useHistoryStatus } from './useHistoryStatus';
 import { AddRecordButton } from './week/AddRecordButton';
-import { BabyControl } from './week/BabyControl';
 import { EmptyTimeline } from './week/EmptyTimeline';
 import { WeekChart } from './week/WeekChart';
 import { WeekRangeButton } from './week/WeekRangeButton';
@@ -32,7 +32,7 @@ export function TimelineScreen(): ReactElement {
   if (!isLoading && log.sessions.length === 0 && log.feeds.length === 0) {
     return (
       <TabScreen title="Timeline" floatingAction={<AddRecordButton date={toCalendarDate(now)} />}>
-        <BabyControl selectedBabyId={log.baby.id} />
+        <BabyControl />
         <EmptyTimeline babyName={log.baby.name} />
       </TabScreen>
     );
@@ -68,7 +68,7 @@ export function TimelineScreen(): ReactElement {
         </View>
       }
     >
-      <BabyControl selectedBabyId={log.baby.id} />
+      <BabyControl />
       <OverlapReview days={week.days} now={now} />
       {isLoading ? (
         <HistoryLoading />

@@ -9,7 +9,7 @@ import {
   signInWithEmail,
 } from '@/test/renderSyncedApp';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '@/test/server/signIn';
-import { enterText, findTab, pressButton } from '@/test/userActions';
+import { enterText, findTab, openTab, pressButton } from '@/test/userActions';
 
 async function submitJoinCode(code: string) {
   await pressButton('Join or sign in');
@@ -64,6 +64,12 @@ test('Send invite shares the link and the code', async () => {
       /^Join Mila’s sleep log in Napling: napling:\/\/join\/(\w{4})(\w{4})\n.*enter \1-\2\./s,
     ),
   ]);
+});
+
+test('the owner’s Settings show that the log is shared', async () => {
+  await renderOwnerApp();
+  await openTab('Settings');
+  expect(await screen.findByRole('button', { name: 'Partner, Shared' })).toBeOnTheScreen();
 });
 
 test('the owner removes a partner', async () => {

@@ -9,7 +9,15 @@ import { formatTime } from '@/app/text/formatTime';
 
 import { formatJoinCode } from '../codes';
 
-export function InviteCard({ invite: { code, expiresAt } }: { invite: Invite }): ReactElement {
+interface InviteCardProps {
+  invite: Invite;
+  babyName: string;
+}
+
+export function InviteCard({
+  invite: { code, expiresAt },
+  babyName,
+}: InviteCardProps): ReactElement {
   const expiryText = `${format(expiresAt, 'EEEE')} at ${formatTime(expiresAt, useClockFormat())}`;
   return (
     <Card className="items-center gap-2 px-4 py-6">
@@ -28,7 +36,8 @@ export function InviteCard({ invite: { code, expiresAt } }: { invite: Invite }):
       </Text>
       <Text variant="strong" className="text-center">{`Works once, until ${expiryText}`}</Text>
       <Text variant="detail" tone="muted" className="text-center">
-        Your partner enters it under “Join or sign in”, and can then see and edit the whole log.
+        Your partner enters it under “Join or sign in”, and can then see and edit {babyName}’s whole
+        log.
       </Text>
     </Card>
   );

@@ -9,19 +9,22 @@ import { ListSection } from '@/app/components/ListSection';
 import { Notice } from '@/app/components/Notice';
 import { PillButton } from '@/app/components/ui/PillButton';
 import { useTheme } from '@/app/context/ThemeContext';
+import type { Baby } from '@/app/domain/records';
+import { useAppState } from '@/app/hooks/useAppState';
 import { useSync } from '@/app/hooks/useSync';
 
 import { MemberRow } from './MemberRow';
 
 interface MembersSectionProps {
-  babyId: string;
+  baby: Baby;
   members: UseQueryResult<Member[]>;
   isOwner: boolean;
 }
 
-export function MembersSection({ babyId, members, isOwner }: MembersSectionProps): ReactElement {
+export function MembersSection({ baby, members, isOwner }: MembersSectionProps): ReactElement {
   const { api } = useSync();
   const { palette } = useTheme();
+  const hasSeveralBabies = useAppState((state) => state.logs.length > 1);
 
   if (members.isError) {
     return (
@@ -35,7 +38,10 @@ export function MembersSection({ babyId, members, isOwner }: MembersSectionProps
     );
   }
   return (
-    <ListSection title="Who shares this log">
+    <ListSection
+      title="Who shares this log"
+      footnote={hasSeveralBabies ? 'Each baby’s log has its own invite.' : undefined}
+    >
       {members.isPending && (
         <InfoRow label="Loading…" tone="muted">
           <ActivityIndicator color={palette.accentText} />
@@ -47,7 +53,7 @@ export function MembersSection({ babyId, members, isOwner }: MembersSectionProps
           member={member}
           isRemovable={isOwner && member.role === 'partner'}
           onRemove={async () => {
-            await api.removeMember(babyId, member.userId);
+            await api.removeMember(baby.id, member.userId);
             await members.refetch();
           }}
         />

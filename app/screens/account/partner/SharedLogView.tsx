@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 
 import { describeRequestError } from '@/app/api/describeRequestError';
+import { BabyControl } from '@/app/components/BabyControl';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
@@ -46,7 +47,7 @@ export function SharedLogView({ baby }: { baby: Baby }): ReactElement {
     <>
       {request.isError && <FieldError message={describeRequestError(request.error)} />}
       <Button
-        icon="person-add"
+        icon="person-add-outline"
         label={memberCount > 1 ? 'Invite someone else' : 'Invite a partner'}
         isBusy={request.isPending}
         onPress={request.mutate}
@@ -56,8 +57,9 @@ export function SharedLogView({ baby }: { baby: Baby }): ReactElement {
 
   return (
     <StackScreen title="Partner" footer={isOwner && inviteButton}>
-      {invite ? <InviteCard invite={invite} /> : <SharingIntroduction />}
-      <MembersSection babyId={baby.id} members={members} isOwner={isOwner} />
+      <BabyControl />
+      {invite ? <InviteCard invite={invite} babyName={baby.name} /> : <SharingIntroduction />}
+      <MembersSection baby={baby} members={members} isOwner={isOwner} />
       <ListSection>
         <JoinRow />
         {!isOwner && (

@@ -19,7 +19,7 @@ function MoveEntriesRow({ source, target }: { source: BabyLog; target: BabyLog }
         title: `Move into ${target.baby.name}’s shared log?`,
         message: `Everyone who shares it will see your ${entries}, and your own log of ${source.baby.name} is removed from this phone. Sleeps that you both logged can be merged in Timeline.`,
         confirmLabel: 'Move entries',
-        successMessage: 'Your entries are in the shared log.',
+        successMessage: 'Entries moved',
         onConfirm: () => store.sync.moveEntries(source.baby.id, target.baby.id),
       }}
     />

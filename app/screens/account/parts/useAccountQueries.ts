@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,12 +8,14 @@ import { useIsBabyOnServer } from '@/app/hooks/useIsBabyOnServer';
 import { useIsSignedIn, useSync } from '@/app/hooks/useSync';
 import { getSyncedBabyIds, isSyncOn } from '@/app/sync/syncSelectors';
 
+/** Loads again each time its screen gains focus. */
 export function useMembers(babyId: string, refetchIntervalMs?: number): UseQueryResult<Member[]> {
   const { api } = useSync();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['members', babyId],
     queryFn: () => api.listMembers(babyId),
-    enabled: useIsBabyOnServer(babyId),
+    enabled: useIsBabyOnServer(babyId) && isFocused,
     refetchInterval: refetchIntervalMs,
   });
 }

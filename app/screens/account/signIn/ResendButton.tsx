@@ -29,7 +29,7 @@ export function ResendButton({ email, onCodeSent }: ResendButtonProps): ReactEle
     mutationFn: () => api.requestCode({ email }),
     onSuccess() {
       setSentAt(clock.getNow());
-      showToast({ message: 'A new code is on its way.' });
+      showToast({ message: 'New code sent' });
       onCodeSent();
     },
   });

@@ -40,7 +40,7 @@ export function AccountSection({ baby }: { baby: Baby }): ReactElement | null {
               'Sharing ends for everyone, and report links stop working. Each phone, including this one, keeps its own copy.',
             confirmLabel: 'Erase from the server',
             isDestructive: true,
-            successMessage: 'The server’s copy is erased.',
+            successMessage: 'Server’s copy erased',
             onConfirm: () => sharing.eraseServerCopy(baby.id),
           }}
         />
@@ -55,7 +55,7 @@ export function AccountSection({ baby }: { baby: Baby }): ReactElement | null {
             'Your email, and any log that only you have, are erased from the server. A shared log stays with your partner. This phone keeps its copy.',
           confirmLabel: 'Delete my account',
           isDestructive: true,
-          successMessage: 'Your account is deleted.',
+          successMessage: 'Account deleted',
           onConfirm: () => account.deleteAccount(),
         }}
       />

@@ -107,6 +107,33 @@ describe('twins', () => {
     expect(app.getLog().baby.name).toBe('Theo');
   });
 
+  test.each(['Timeline', 'Insights', 'Settings'])('%s switches baby', async (tabName) => {
+    const app = await renderApp({ babies: [mila, theo] });
+    await openTab(tabName);
+
+    await chooseOption('Theo');
+
+    expect(app.getLog().baby.name).toBe('Theo');
+  });
+
+  test('Handoff switches baby', async () => {
+    await renderApp({ babies: [mila, theo] });
+    await pressButton('Handoff');
+
+    await chooseOption('Theo');
+
+    expect(screen.getByText('Theo · 5 weeks adjusted')).toBeOnTheScreen();
+  });
+
+  test('the Undo of a start names its baby after a switch', async () => {
+    await renderApp({ now: '13:05', babies: [mila, theo] });
+    await pressButton('Start nap');
+
+    await pressButton(/Switch to Theo/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Mila’s nap started at 13:05');
+  });
+
   test('removing one selects the other', async () => {
     await renderApp({ babies: [mila, theo] });
     await openProfile();

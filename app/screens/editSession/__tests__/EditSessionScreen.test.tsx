@@ -28,6 +28,14 @@ test('adds last night from Home with only the end time picked after the start', 
   ]);
 });
 
+test('takes an added session back with Undo', async () => {
+  const app = await renderApp();
+  await pressButton('Add the last sleep');
+  await pressButton('Save');
+  await pressButton('Undo');
+  expect(app.getLog().sessions).toEqual([]);
+});
+
 test.each([0, 1])('opens the whole night from its block %d', async (blockIndex) => {
   const night = buildSleepSession('2027-01-08 19:30', '06:10', { kind: 'night' });
   await renderApp({ sessions: [night] });

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Rect, type RectProps, Svg } from 'react-native-svg';
 
+import { getSpanRect } from '@/app/components/chart/getSpanRect';
 import { Text } from '@/app/components/ui/Text';
 import { useTheme } from '@/app/context/ThemeContext';
 import type { DayStrip } from '@/app/domain/dayStrip';
 import type { Interval } from '@/app/domain/intervals';
 import type { Instant } from '@/app/domain/time';
+import { getFraction, getSpan } from '@/app/domain/timeline/spans';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useLayoutSize } from '@/app/hooks/useLayoutSize';
 import { formatCount } from '@/app/text/formatQuantity';
@@ -22,12 +24,9 @@ export function DayStripChart({ strip, now }: { strip: DayStrip; now: Instant })
   const [{ width }, onLayout] = useLayoutSize();
   const { period, sleeps, estimates, suggestedWindow, feedTimes } = strip;
 
-  const getX = (instant: Instant): number =>
-    ((instant - period.start) / (period.end - period.start)) * width;
-  const getShape = ({ start, end }: Interval): RectProps => {
-    const shapeWidth = Math.max(2, getX(end) - getX(start));
-    return { ...TRACK, x: getX(start), width: shapeWidth, rx: Math.min(TRACK.rx, shapeWidth / 2) };
-  };
+  const getX = (instant: Instant): number => getFraction(instant, period) * width;
+  const getShape = (interval: Interval): RectProps =>
+    getSpanRect(TRACK, getSpan(interval, period), width);
 
   return (
     <View
@@ -39,6 +38,7 @@ export function DayStripChart({ strip, now }: { strip: DayStrip; now: Instant })
     >
       <Svg width={width} height={HEIGHT}>
         <Rect {...TRACK} width={width} fill={palette.inset} />
+        <Rect x={getX(now) - 1} width={2} height={HEIGHT} rx={1} fill={palette.foreground} />
         {sleeps.map((sleep, index) => (
           <Rect key={index} {...getShape(sleep)} fill={palette[sleep.kind]} />
         ))}
@@ -71,7 +71,6 @@ export function DayStripChart({ strip, now }: { strip: DayStrip; now: Instant })
             strokeWidth={1.5}
           />
         ))}
-        <Rect x={getX(now) - 1} width={2} height={HEIGHT} rx={1} fill={palette.foreground} />
       </Svg>
       <View className="flex-row justify-between">
         {[period.start, (period.start + period.end) / 2, period.end].map((time) => (

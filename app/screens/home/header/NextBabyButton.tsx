@@ -21,26 +21,21 @@ export function NextBabyButton({ log, now }: { log: BabyLog; now: Instant }): Re
     <Pressable
       aria-label={`Switch to ${baby.name}. ${sleepState}`}
       onPress={() => save(() => actions.selectBaby(baby.id))}
-      className="min-h-12 max-w-[44%] flex-row items-center gap-2 rounded-full bg-card pl-3 pr-4"
+      className="min-h-12 max-w-[44%] items-center justify-center rounded-full bg-card px-3.5"
     >
-      <Icon
-        name={openSession ? 'moon' : 'sunny'}
-        size={18}
-        color={openSession ? 'night' : 'accentText'}
-      />
-      <View className="shrink">
-        <Text variant="caption" numberOfLines={1} className="font-body-extrabold">
+      <View className="max-w-full flex-row items-center gap-1">
+        <Icon
+          name={openSession ? 'moon' : 'sunny'}
+          size={14}
+          color={openSession ? 'night' : 'accentText'}
+        />
+        <Text variant="caption" numberOfLines={1} className="shrink font-body-extrabold">
           {baby.name}
         </Text>
-        <Text
-          variant="caption"
-          tone="muted"
-          numberOfLines={1}
-          className="text-[12px] leading-[16px]"
-        >
-          {sleepState}
-        </Text>
       </View>
+      <Text variant="caption" tone="muted" numberOfLines={1} className="text-[12px] leading-[16px]">
+        {sleepState}
+      </Text>
     </Pressable>
   );
 }

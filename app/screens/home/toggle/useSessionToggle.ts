@@ -6,7 +6,6 @@ import { useClockFormat } from '@/app/hooks/useFormats';
 import { useSave } from '@/app/hooks/useSave';
 import { useUndoToast } from '@/app/hooks/useUndoToast';
 import { formatTime } from '@/app/text/formatTime';
-import { SLEEP_KIND_LABELS } from '@/app/text/labels';
 
 interface SessionToggleActions {
   startSession(kind: SleepKind): Promise<void>;
@@ -38,7 +37,7 @@ export function useSessionToggle(
         const result = await actions.startSession({ babyId: baby.id, kind, source: 'tap', at });
         if (!result.ok) return;
         void haptics.playLightImpact();
-        const message = `${SLEEP_KIND_LABELS[kind]} started at ${formatTime(at, clockFormat)}`;
+        const message = `${baby.name}’s ${kind} started at ${formatTime(at, clockFormat)}`;
         showUndoToast(message, () => actions.deleteSession(result.value));
       });
     },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Rect, Svg } from 'react-native-svg';
 
+import { getSpanRect } from '@/app/components/chart/getSpanRect';
 import { useTheme } from '@/app/context/ThemeContext';
 import { clipIntervals, type Interval } from '@/app/domain/intervals';
 import { clampValue } from '@/app/domain/statistics';
@@ -10,7 +11,7 @@ import { getFraction, getSpan } from '@/app/domain/timeline/spans';
 import type { TimelineDay } from '@/app/domain/timeline/timelineDay';
 import { shiftSession } from '@/app/domain/travel';
 
-import { BAR_HEIGHT, BLOCKS, FEED_MARK, getRect, TRACK, WINDOW_MARK } from './barGeometry';
+import { BAR_HEIGHT, BLOCKS, FEED_MARK, TRACK, WINDOW_MARK } from './barGeometry';
 import { isToday } from '../describeTimeline';
 
 const GRID_HOURS = [6, 12, 18];
@@ -51,17 +52,19 @@ export function BarDrawing({ day, currentWindow, now, width }: BarProps): ReactE
       {currentWindows.map((window) => (
         <Rect
           key={window.start}
-          {...getRect(BLOCKS.nap, getSpan(window, period), width)}
+          {...getSpanRect(BLOCKS.nap, getSpan(window, period), width)}
           fill={palette.accent}
           fillOpacity={0.25}
           stroke={palette.accentText}
           strokeDasharray="3 2"
         />
       ))}
+      {/* Behind the blocks, or it would hide a short sleep that has just ended. */}
+      {isToday(day, now) && <Rect {...NOW_LINE} x={getX(now, 1) - 1} fill={palette.foreground} />}
       {day.blocks.map(({ session, ...interval }) => (
         <Rect
           key={session.id}
-          {...getRect(BLOCKS[session.kind], getSpan(interval, period), width)}
+          {...getSpanRect(BLOCKS[session.kind], getSpan(interval, period), width)}
           fill={palette[session.kind]}
           fillOpacity={session.end === null ? 0.45 : 1}
           stroke={palette[session.kind]}
@@ -71,7 +74,7 @@ export function BarDrawing({ day, currentWindow, now, width }: BarProps): ReactE
       {overlaps.map((overlap, index) => (
         <Rect
           key={index}
-          {...getRect(OVERLAP_OUTLINE, getSpan(overlap, period), width)}
+          {...getSpanRect(OVERLAP_OUTLINE, getSpan(overlap, period), width)}
           fill="none"
           stroke={palette.foreground}
           strokeWidth={1.5}
@@ -80,7 +83,7 @@ export function BarDrawing({ day, currentWindow, now, width }: BarProps): ReactE
       {[...day.suggestedWindows, ...currentWindows].map((window, index) => (
         <Rect
           key={index}
-          {...getRect(WINDOW_MARK, getSpan(window, period), width)}
+          {...getSpanRect(WINDOW_MARK, getSpan(window, period), width)}
           fill={palette.accentText}
         />
       ))}
@@ -92,7 +95,6 @@ export function BarDrawing({ day, currentWindow, now, width }: BarProps): ReactE
           fill={palette.feed}
         />
       ))}
-      {isToday(day, now) && <Rect {...NOW_LINE} x={getX(now, 1) - 1} fill={palette.foreground} />}
     </Svg>
   );
 }

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import { useActions, useAppState } from '@/app/hooks/useAppState';
 import { useSave } from '@/app/hooks/useSave';
+import { useSelectedLog } from '@/app/hooks/useSelectedLog';
+
+import { SegmentedControl } from './ui/SegmentedControl';
 
 /** Switches between several babies. Renders nothing for one. */
-export function BabyControl({ selectedBabyId }: { selectedBabyId: string }): ReactElement | null {
+export function BabyControl(): ReactElement | null {
   const logs = useAppState((state) => state.logs);
+  const selectedBabyId = useSelectedLog().baby.id;
   const actions = useActions();
   const save = useSave();
 
