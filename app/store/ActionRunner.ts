@@ -47,15 +47,15 @@ export class ActionRunner {
 
   /**
    * Resolves once the recent history is loaded, and loads the rest afterwards. It never rejects: a
-   * failure sets `loadStatus` to `failed`, and another call retries.
+   * failure shows in `loadStatus`, and another call retries.
    */
   async load(): Promise<void> {
     if (this.getLoadStatus() === 'failed') this.store.setState({ loadStatus: 'loading' });
     try {
       await this.loadRecentHistory();
-      this.waitForFullLoad().catch(() => this.markLoadFailed());
+      this.waitForFullLoad().catch(() => this.markLoadFailed('historyFailed'));
     } catch {
-      this.markLoadFailed();
+      this.markLoadFailed('failed');
     }
   }
 
@@ -86,8 +86,8 @@ export class ActionRunner {
   }
 
   /** Another caller may have repeated the failed read and finished the load. */
-  private markLoadFailed(): void {
-    if (this.getLoadStatus() !== 'fullyLoaded') this.store.setState({ loadStatus: 'failed' });
+  private markLoadFailed(loadStatus: LoadStatus): void {
+    if (this.getLoadStatus() !== 'fullyLoaded') this.store.setState({ loadStatus });
   }
 
   private loadRecentHistory(): Promise<void> {

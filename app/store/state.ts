@@ -2,8 +2,11 @@ import type { SleepSession } from '@/app/domain/records';
 import { DEFAULT_SETTINGS } from '@/app/domain/settings';
 import type { SyncStoreState } from '@/app/sync/SyncStore';
 
-/** `recentLoaded` is enough for Home: every baby, each open session and the recent history. */
-export type LoadStatus = 'loading' | 'recentLoaded' | 'fullyLoaded' | 'failed';
+/**
+ * `recentLoaded` is enough for Home: every baby, each open session and the recent history.
+ * `historyFailed` has the same, but an older month could not be read. `failed` has nothing.
+ */
+export type LoadStatus = 'loading' | 'recentLoaded' | 'fullyLoaded' | 'historyFailed' | 'failed';
 
 /** A pull reopened a session that was ended on this phone, or moved its end. */
 export interface EndConflict {

@@ -26,7 +26,8 @@ function describeRetry(
 ): SyncStatusText {
   let title = 'Sync is delayed';
   let cause = 'The server isn’t answering. Everything is saved here, and Napling keeps trying.';
-  if (errorCode === null) cause = 'This phone couldn’t save changes. It may be low on space.';
+  if (errorCode === null)
+    cause = 'This phone couldn’t read or save the log. It may be low on space.';
   if (errorCode === 'unreachable') {
     title = 'Offline';
     cause = 'Everything is saved here, and syncs when you’re back online.';

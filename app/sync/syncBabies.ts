@@ -80,7 +80,8 @@ async function syncBaby(
 /** One run. A baby's failure does not stop the others. Rejects with the longest `Retry-After`. */
 export async function syncBabies(context: SyncContext): Promise<void> {
   const { store, activity } = context;
-  await store.waitForFullLoad();
+  // A failed read fails again for each baby, whose status then shows it.
+  await store.waitForFullLoad().catch(() => undefined);
   const errors: unknown[] = [];
   await Promise.all(
     getSyncedBabyIds(store.getState()).map(async (babyId) => {

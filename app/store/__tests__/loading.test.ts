@@ -70,7 +70,7 @@ test('a failed read of older history is reported, and can be repeated', async ()
   await store.actions.load();
   store.keyValueStore.failReads();
   await expect(store.actions.createBackup()).rejects.toThrow('Simulated read failure');
-  expect(store.getState().loadStatus).toBe('failed');
+  expect(store.getState().loadStatus).toBe('historyFailed');
   store.keyValueStore.recover();
   await store.actions.waitForFullLoad();
   expect(store.getLog().sessions).toEqual([oldNap, recentNap]);

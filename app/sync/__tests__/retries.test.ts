@@ -1,8 +1,10 @@
 import { BABY_ID } from '@/test/builders';
 import { buildRegularDays } from '@/test/schedules';
 import { buildErrorResponse } from '@/test/server/inMemory/RouteError';
+import { InMemoryServer } from '@/test/server/InMemoryServer';
 import { OWNER_EMAIL } from '@/test/server/signIn';
-import { startSharedDevices, waitUntilIdle } from '@/test/TestDevice';
+import { startSharedDevices, TestDevice, waitUntilIdle } from '@/test/TestDevice';
+import { buildShare, seedTestStore } from '@/test/testStore';
 
 jest.useFakeTimers();
 
@@ -48,4 +50,23 @@ test('an upload to a full account is not repeated by a timer', async () => {
   await owner.store.actions.updateBaby(BABY_ID, { name: 'Milena' });
   await jest.advanceTimersByTimeAsync(3_600_000);
   expect(owner.network.requests).toHaveLength(1);
+});
+
+test('a history that cannot be read shows as a delayed sync', async () => {
+  const server = new InMemoryServer();
+  const store = await seedTestStore({
+    sessions: buildRegularDays(60),
+    settings: { storageMode: 'sync' },
+    account: { userId: 'user-1', email: OWNER_EMAIL },
+    shares: [buildShare()],
+  });
+  const device = new TestDevice(server, store);
+  device.tokenStore.token = 'token';
+  device.appLifecycle.setForeground(false);
+  await store.actions.load();
+  store.keyValueStore.failReads();
+
+  await device.sync.syncNow();
+
+  expect(device.getStatus()).toMatchObject({ type: 'retrying', errorCode: null });
 });
