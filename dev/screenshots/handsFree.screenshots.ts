@@ -33,7 +33,7 @@ async function turnRemindersOn(page: Page, notifier: Partial<FakeNotifier>): Pro
     notifier,
   );
   await openTab(page, 'Settings');
-  const toggle = page.getByRole('switch', { name: 'Window reminders' });
+  const toggle = page.getByRole('switch', { name: 'Remind me' });
   await toggle.click();
   await toggle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }

@@ -7,6 +7,7 @@ import { createScenario } from '@/dev/demo/scenarios';
 import { openTab, pressButton, type PreviewOptions } from '@/dev/playwright/openPreview';
 
 import { defineScreenshot } from './defineScreenshot';
+import { openFromTab } from './openFromTab';
 
 const { now, seed } = createScenario('upcoming');
 
@@ -38,11 +39,9 @@ async function selectDay(page: Page): Promise<void> {
   await pressButton(page, /^Mon 4 Jan/);
 }
 
-defineScreenshot('insights-empty', { scenario: 'first-launch' }, (page) =>
-  openTab(page, 'Insights'),
-);
-defineScreenshot('insights-first-nap', FIRST_DAY, openInsights);
-defineScreenshot('insights-first-days', { scenario: 'first-days' }, openInsights);
+defineScreenshot('insights-empty', { scenario: 'first-launch' }, openFromTab('Insights'));
+defineScreenshot('insights-first-nap', FIRST_DAY, openFromTab('Insights'));
+defineScreenshot('insights-first-days', { scenario: 'first-days' }, openFromTab('Insights'));
 defineScreenshot('insights-four-weeks', { scenario: 'upcoming' }, openInsights);
 defineScreenshot('insights-partly-logged', DAYCARE, openInsights);
 defineScreenshot('insights-week', { scenario: 'twins' }, (page) => openInsights(page, 'Week'));

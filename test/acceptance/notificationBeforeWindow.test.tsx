@@ -14,7 +14,7 @@ test.each([
   async (end, start, expectedWindow, expectedTime) => {
     const { services, setTime } = await renderApp({ now: start, settings: { leadMin: 10 } });
     await openTab('Settings');
-    await toggleSwitch('Window reminders');
+    await toggleSwitch('Remind me');
     await openTab('Home');
     await chooseOption('Nap');
     await pressButton('Start nap');

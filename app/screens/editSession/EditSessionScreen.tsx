@@ -9,6 +9,7 @@ import { getStoredWindow } from '@/app/domain/timeline/timelineDay';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useNow } from '@/app/hooks/useNow';
 import type { ScreenProps } from '@/app/screens/routes';
+import { formatShortName } from '@/app/text/formatShortName';
 
 import { RatingFields } from './RatingFields';
 import { SessionSummary } from './SessionSummary';
@@ -32,7 +33,7 @@ export function EditSessionScreen({ route }: ScreenProps<'EditSession'>): ReactE
       }
     >
       <SessionSummary
-        babyName={log.baby.name}
+        babyName={formatShortName(log.baby.name)}
         fields={draft.fields}
         now={now}
         onKindChange={(kind) => changeDraft(setKind(draft, kind))}

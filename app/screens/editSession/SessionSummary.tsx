@@ -6,6 +6,7 @@ import type { SleepKind } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
 import type { SessionFields } from '@/app/domain/validation/validateSession';
 import { formatSessionDuration } from '@/app/text/formatQuantity';
+import { MISSING_VALUE } from '@/app/text/formatSummary';
 
 interface SessionSummaryProps {
   babyName: string;
@@ -26,7 +27,7 @@ export function SessionSummary({
     <RecordSummary
       kind={kind}
       label={end === null ? `${babyName} has slept` : `${babyName} slept`}
-      figure={hasDuration ? formatSessionDuration({ start, end }, now) : '– min'}
+      figure={hasDuration ? formatSessionDuration({ start, end }, now) : MISSING_VALUE}
     >
       <SleepKindControl value={kind} onChange={onKindChange} />
     </RecordSummary>

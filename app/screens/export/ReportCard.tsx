@@ -7,6 +7,7 @@ import type { Result } from '@/app/domain/result';
 import { countDays } from '@/app/domain/summaries/dayRange';
 import type { ReportContents, ReportErrorCode, ReportRequest } from '@/app/reports/reportFile';
 import { formatCount } from '@/app/text/formatQuantity';
+import { formatShortName } from '@/app/text/formatShortName';
 
 import { ReportIllustration } from './ReportIllustration';
 import { FORMAT_DESCRIPTIONS } from './reportLabels';
@@ -40,7 +41,9 @@ export function ReportCard({
     : { sessionCount: 0, feedCount: 0 };
   return (
     <Card className="gap-2 p-4">
-      <Text variant="heading">{log.baby.name}’s sleep report</Text>
+      <Text variant="heading" numberOfLines={2}>
+        {formatShortName(log.baby.name)}’s sleep report
+      </Text>
       <View className="flex-row items-center gap-2">
         <ReportIllustration format={format} isBlank={!contents.ok} />
         <View className="flex-1 flex-row flex-wrap justify-evenly gap-x-3">

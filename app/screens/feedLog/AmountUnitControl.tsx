@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Field } from '@/app/components/ui/Field';
 import { SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import { AMOUNT_UNITS } from '@/app/domain/amounts';
 import { useActions } from '@/app/hooks/useAppState';
@@ -13,12 +14,14 @@ export function AmountUnitControl(): ReactElement {
   const actions = useActions();
   const save = useSave();
   return (
-    <SegmentedControl
-      label="Unit"
-      options={OPTIONS}
-      value={useAmountUnit()}
-      onChange={(amountUnit) => save(() => actions.updateSettings({ amountUnit }))}
-      className="min-w-[104px]"
-    />
+    <Field label="Unit">
+      <SegmentedControl
+        label="Unit"
+        options={OPTIONS}
+        value={useAmountUnit()}
+        onChange={(amountUnit) => save(() => actions.updateSettings({ amountUnit }))}
+        className="min-h-14 min-w-28"
+      />
+    </Field>
   );
 }

@@ -12,10 +12,10 @@ import { useAmountUnit } from '@/app/hooks/useFormats';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useNow } from '@/app/hooks/useNow';
 import type { ScreenProps } from '@/app/screens/routes';
+import { formatShortName } from '@/app/text/formatShortName';
 import { FEED_TYPE_LABELS } from '@/app/text/labels';
 import { describeFeedErrors } from '@/app/text/validationMessages';
 
-import { AmountUnitControl } from './AmountUnitControl';
 import { getShownTime, setTime } from './feedDraft';
 import { LastFeedHint } from './LastFeedHint';
 import { QuantityFields } from './QuantityFields';
@@ -33,14 +33,14 @@ export function FeedLogScreen({ route }: ScreenProps<'FeedLog'>): ReactElement {
   return (
     <StackScreen
       title={feed ? 'Edit feed' : 'Add a feed'}
-      headerAction={<AmountUnitControl />}
+
       footer={
         <FormActions onSave={form.saveDraft} onDelete={feed && (() => form.deleteFeed(feed))} />
       }
     >
       <RecordSummary
         kind="feed"
-        label={`Feed for ${log.baby.name}`}
+        label={`Feed for ${formatShortName(log.baby.name)}`}
         figure={FEED_TYPE_LABELS[draft.type]}
       >
         {previousFeeds && <LastFeedHint previousFeeds={previousFeeds} now={now} />}

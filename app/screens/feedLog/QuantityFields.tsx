@@ -7,6 +7,7 @@ import type { Feed } from '@/app/domain/records';
 import { useAmountUnit } from '@/app/hooks/useFormats';
 import { formatAmount } from '@/app/text/formatQuantity';
 
+import { AmountUnitControl } from './AmountUnitControl';
 import { type FeedDraft, getAmountText } from './feedDraft';
 
 const MAX_QUANTITY_LENGTH = 6;
@@ -29,38 +30,40 @@ export function QuantityFields({
   const unit = useAmountUnit();
   const lastAmountMl = lastFeed?.type === draft.type ? lastFeed.amountMl : null;
   return (
-    <View className="items-start gap-2.5">
-      <View className="w-full flex-row gap-2.5">
-        <View className="flex-1">
-          <TextField
-            label={`Amount (${unit})`}
-            placeholder="Optional"
-            inputMode="decimal"
-            maxLength={MAX_QUANTITY_LENGTH}
-            value={getAmountText(draft, unit)}
-            error={amountError}
-            onChangeText={(text) => onChange({ amount: { text } })}
-          />
+    <>
+      <View className="gap-2.5">
+        <View className="flex-row gap-2.5">
+          <View className="flex-1">
+            <TextField
+              label={`Amount (${unit})`}
+              placeholder="Optional"
+              inputMode="decimal"
+              maxLength={MAX_QUANTITY_LENGTH}
+              value={getAmountText(draft, unit)}
+              error={amountError}
+              onChangeText={(text) => onChange({ amount: { text } })}
+            />
+          </View>
+          <AmountUnitControl />
         </View>
-        <View className="flex-1">
-          <TextField
-            label="Minutes"
-            placeholder="Optional"
-            inputMode="numeric"
-            maxLength={MAX_QUANTITY_LENGTH}
-            value={draft.durationText}
-            error={durationError}
-            onChangeText={(durationText) => onChange({ durationText })}
+        {lastAmountMl !== null && (
+          <PillButton
+            icon="repeat"
+            label={`${formatAmount(lastAmountMl, unit)} again`}
+            onPress={() => onChange({ amount: { ml: lastAmountMl } })}
+            className="self-start"
           />
-        </View>
+        )}
       </View>
-      {lastAmountMl !== null && (
-        <PillButton
-          icon="repeat"
-          label={`${formatAmount(lastAmountMl, unit)} again`}
-          onPress={() => onChange({ amount: { ml: lastAmountMl } })}
-        />
-      )}
-    </View>
+      <TextField
+        label="Minutes"
+        placeholder="Optional"
+        inputMode="numeric"
+        maxLength={MAX_QUANTITY_LENGTH}
+        value={draft.durationText}
+        error={durationError}
+        onChangeText={(durationText) => onChange({ durationText })}
+      />
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@/app/components/Avatar';
 import { HeroFigure } from '@/app/components/HeroFigure';
 import { Card } from '@/app/components/ui/Card';
 import { Text } from '@/app/components/ui/Text';
@@ -11,20 +10,16 @@ import type { HandoffText } from './describeHandoff';
 export function CurrentStateCard({ handoff }: { handoff: HandoffText }): ReactElement {
   const { headline, subheading, label, value, hint } = handoff.guidance;
   return (
-    <Card className="gap-3.5 p-4">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={handoff.name} size={48} />
-        <View accessible className="flex-1">
+    <Card className="gap-2.5 px-4 py-3.5">
+      <View accessible>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="heading">{headline}</Text>
           <Text variant="detail" tone="muted">
-            {handoff.name} · {handoff.age}
+            {handoff.age}
           </Text>
-          <Text variant="heading" className="text-[19px] leading-[25px]">
-            {headline}
-          </Text>
-          {subheading !== undefined && <Text variant="detail">{subheading}</Text>}
         </View>
+        {subheading !== undefined && <Text variant="detail">{subheading}</Text>}
       </View>
-      <View className="h-px bg-divider" />
       <View accessible>
         <Text variant="label" tone="muted">
           {label}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BabyControl } from '@/app/components/BabyControl';
+import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Button } from '@/app/components/ui/Button';
 import { Text } from '@/app/components/ui/Text';
@@ -12,14 +13,16 @@ import { useNow } from '@/app/hooks/useNow';
 import { useSelectedLog } from '@/app/hooks/useSelectedLog';
 import { useShareText } from '@/app/hooks/useShareText';
 import { FORECAST_NOTE } from '@/app/text/describeForecast';
+import { formatShortName } from '@/app/text/formatShortName';
 import { HIGH_CONTRAST_PALETTES } from '@/app/theme/highContrastPalettes';
 
 import { CurrentStateCard } from './CurrentStateCard';
 import { describeHandoff } from './describeHandoff';
-import { EventCard } from './EventCard';
+import { EventRow } from './EventRow';
 import { formatHandoffMessage } from './formatHandoffMessage';
+import { NoteCard } from './NoteCard';
 import { SleepRow } from './SleepRow';
-import { TitledCard } from './TitledCard';
+import { TitledRow } from './TitledRow';
 
 export function HandoffScreen(): ReactElement {
   const log = useSelectedLog();
@@ -35,7 +38,7 @@ export function HandoffScreen(): ReactElement {
   return (
     <PaletteScope colorScheme={colorScheme} palette={HIGH_CONTRAST_PALETTES[colorScheme]}>
       <StackScreen
-        title="Handoff"
+        title={`${formatShortName(handoff.name)}’s day`}
         footer={
           <Button
             icon="chatbubble-outline"
@@ -47,30 +50,25 @@ export function HandoffScreen(): ReactElement {
         <View className="gap-3">
           <BabyControl />
           <CurrentStateCard handoff={handoff} />
-          <View className="flex-row gap-3">
-            <EventCard icon="sunny" title="Last wake" event={handoff.lastWake} />
-            <EventCard icon="water" title="Last feed" event={handoff.lastFeed} />
-          </View>
-          {note !== '' && (
-            <TitledCard icon="reader" title="Note">
-              <Text>{note}</Text>
-            </TitledCard>
-          )}
-          <TitledCard icon="partly-sunny" title="Today’s naps">
-            {handoff.naps.length === 0 && <Text>None logged today</Text>}
-            {handoff.naps.map((row) => (
-              <SleepRow key={row.key} row={row} />
-            ))}
-          </TitledCard>
-          {handoff.forecast.length > 0 && (
-            <TitledCard icon="time" title="Rest of today">
-              {handoff.forecast.map((row) => (
-                <SleepRow key={row.key} row={row} isEstimate />
+          <ListSection>
+            <EventRow title="Last wake" event={handoff.lastWake} />
+            <EventRow title="Last feed" event={handoff.lastFeed} />
+            <TitledRow title="Today’s naps">
+              {handoff.naps.length === 0 && <Text>None logged today</Text>}
+              {handoff.naps.map((row) => (
+                <SleepRow key={row.key} row={row} />
               ))}
-              <Text variant="caption" tone="muted">
-                {FORECAST_NOTE}
-              </Text>
-            </TitledCard>
+            </TitledRow>
+          </ListSection>
+          {note !== '' && <NoteCard note={note} />}
+          {handoff.forecast.length > 0 && (
+            <ListSection footnote={FORECAST_NOTE}>
+              <TitledRow title="Rest of today">
+                {handoff.forecast.map((row) => (
+                  <SleepRow key={row.key} row={row} isEstimate />
+                ))}
+              </TitledRow>
+            </ListSection>
           )}
           {note === '' && (
             <Text variant="caption" tone="muted" className="px-4 text-center">

@@ -15,7 +15,7 @@ interface SleepRowProps {
 export function SleepRow({ row, isEstimate = false }: SleepRowProps): ReactElement {
   const color = useTheme().palette[row.kind];
   return (
-    <View accessible className="flex-row items-center gap-2 py-0.5">
+    <View accessible className="flex-row items-center gap-2">
       <View
         className={`h-4 w-4 rounded-full ${isEstimate ? 'border-2 border-dashed' : ''}`}
         style={isEstimate ? { borderColor: color } : { backgroundColor: color }}

@@ -11,6 +11,7 @@ import { useActions, useAppState } from '@/app/hooks/useAppState';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useSave } from '@/app/hooks/useSave';
 import { formatCount } from '@/app/text/formatQuantity';
+import { formatShortName } from '@/app/text/formatShortName';
 
 function describeExcess(excessCount: number): string {
   return `That’s ${formatCount(excessCount, 'character')} over the limit of ${MAX_HANDOFF_NOTE_LENGTH}.`;
@@ -41,7 +42,7 @@ export function HandoffNoteScreen(): ReactElement {
     >
       <TextField
         multiline
-        label={`Note for ${baby.name}`}
+        label={`Note for ${formatShortName(baby.name)}`}
         placeholder="Where the sleep sack is, what’s in the fridge, when you’ll be back…"
         textAlignVertical="top"
         value={text}

@@ -7,6 +7,7 @@ import { Text } from '@/app/components/ui/Text';
 import { parseCalendarDate } from '@/app/domain/time';
 import type { DateSpan, ImportPreview } from '@/app/import/previewImport';
 import { formatCount } from '@/app/text/formatQuantity';
+import { formatShortName } from '@/app/text/formatShortName';
 import { formatDayRangeWithYear } from '@/app/text/formatSummary';
 
 import { LastDaysChart } from './LastDaysChart';
@@ -24,8 +25,8 @@ export function PreviewCard({ preview, dateSpan, babyName }: PreviewCardProps): 
   return (
     <Card className="gap-4 p-4">
       <View className="gap-0.5">
-        <Text variant="label" tone="muted">
-          {preview.formatName} file for {babyName}
+        <Text variant="label" tone="muted" numberOfLines={2}>
+          {preview.formatName} file for {formatShortName(babyName)}
         </Text>
         <Text role="heading" variant="hero" tone="accentText">
           {hasSessions ? formatCount(sessions.length, 'sleep') : formatCount(feeds.length, 'feed')}

@@ -4,13 +4,13 @@ import { Card } from '@/app/components/ui/Card';
 import { SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import type { BabyLog } from '@/app/domain/records';
 import { computeInsights } from '@/app/domain/summaries/insights';
+import { DAYS_PER_WEEK, type Instant, offsetDay } from '@/app/domain/time';
+import { hasRecordsBeforeDay } from '@/app/domain/timeline/timelineWeek';
 import { useNow } from '@/app/hooks/useNow';
 
 import { ObservationList } from './ObservationList';
 import { TotalsGrid } from './TotalsGrid';
 import { TrendPanel } from './trend/TrendPanel';
-
-const DEFAULT_WEEK_COUNT = 4;
 
 const WEEK_COUNT_OPTIONS = [
   { value: 1, label: 'Week' },
@@ -19,9 +19,15 @@ const WEEK_COUNT_OPTIONS = [
   { value: 52, label: 'Year' },
 ];
 
+/** Four weeks, unless one week holds the whole log. */
+function getDefaultWeekCount(log: BabyLog, now: Instant): number {
+  return hasRecordsBeforeDay(log, offsetDay(now, -DAYS_PER_WEEK)) ? 4 : 1;
+}
+
 export function InsightsContent({ log }: { log: BabyLog }): ReactElement {
   const now = useNow();
-  const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
+  const [chosenWeekCount, setChosenWeekCount] = useState<number | null>(null);
+  const weekCount = chosenWeekCount ?? getDefaultWeekCount(log, now);
   const insights = computeInsights(log, weekCount, now);
   return (
     <>
@@ -31,10 +37,10 @@ export function InsightsContent({ log }: { log: BabyLog }): ReactElement {
           label="Chart range"
           options={WEEK_COUNT_OPTIONS}
           value={weekCount}
-          onChange={setWeekCount}
+          onChange={setChosenWeekCount}
           className="-mx-2"
         />
-        <TrendPanel key={weekCount} insights={insights} now={now} />
+        <TrendPanel key={`${log.baby.id} ${weekCount}`} insights={insights} now={now} />
       </Card>
       <ObservationList observations={insights.observations} />
     </>

@@ -48,6 +48,26 @@ function describeNapCount({ totals, averages }: PeriodSummary): TotalText {
   };
 }
 
+/** The week leaves today out, so a week without naps names today's instead of "None logged". */
+function describeNaps(
+  period: PeriodSummary,
+  today: PeriodSummary,
+): Pick<TotalsText, 'daySleep' | 'napCount'> {
+  if (period.totals.napCount === 0 && today.totals.napCount > 0) {
+    return {
+      daySleep: {
+        value: MISSING_VALUE,
+        caption: `${formatDuration(today.totals.napMin)} so far today`,
+      },
+      napCount: { value: MISSING_VALUE, caption: `${today.totals.napCount} so far today` },
+    };
+  }
+  return {
+    daySleep: describeDuration(period.totals.napMin, period.averages.napMin, 'day'),
+    napCount: describeNapCount(period),
+  };
+}
+
 function describeLongestStretch({ longestStretchNight: night }: PeriodSummary): TotalText {
   if (!night) return NONE_LOGGED;
   return {
@@ -70,9 +90,8 @@ export function describeTotals({ week, today }: Insights): TotalsText {
   return {
     title: isToday ? 'Today so far' : 'Last 7 days',
     dates: isToday ? formatDayAndMonth(lastDay) : formatDayRange(firstDay, lastDay),
-    daySleep: describeDuration(totals.napMin, averages.napMin, 'day'),
+    ...describeNaps(period, today),
     nightSleep: describeDuration(totals.nightMin, averages.nightMin, 'night'),
-    napCount: describeNapCount(period),
     longestStretch: describeLongestStretch(period),
     footnote: describePartlyLoggedDays(period),
   };

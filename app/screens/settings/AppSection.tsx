@@ -19,8 +19,8 @@ const THEME_OPTIONS: Option<ThemeSetting>[] = [
 ];
 
 const UNIT_OPTIONS: Option<AmountUnit>[] = [
-  { value: 'ml', label: 'Millilitres' },
-  { value: 'oz', label: 'US fluid ounces' },
+  { value: 'ml', label: 'Millilitres', icon: 'water-outline' },
+  { value: 'oz', label: 'US fluid ounces', icon: 'beaker-outline' },
 ];
 
 export function AppSection(): ReactElement {

@@ -24,7 +24,7 @@ export function BabySection(): ReactElement {
       >
         <Avatar name={baby.name} size={52} />
         <View className="flex-1">
-          <Text variant="heading" className="text-[19px] leading-[25px]">
+          <Text variant="heading" numberOfLines={2} className="text-[19px] leading-[25px]">
             {baby.name}
           </Text>
           <Text variant="detail" tone="muted">

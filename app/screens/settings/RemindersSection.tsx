@@ -31,11 +31,11 @@ export function RemindersSection(): ReactElement {
 
   return (
     <View className="gap-2">
-      <ListSection title="Reminders">
+      <ListSection title="Nap reminders">
         <SwitchRow
           icon="notifications"
-          label="Window reminders"
-          description="A quiet note for naps and bedtime"
+          label="Remind me"
+          description="When a nap or bedtime is near"
           isOn={isOn}
           onChange={setReminders}
         />

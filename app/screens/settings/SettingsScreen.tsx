@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen title="Settings">
       <BabyControl />
-      <View className="gap-5">
+      <View className="gap-4">
         <BabySection />
         <SharingSection />
         <RemindersSection />

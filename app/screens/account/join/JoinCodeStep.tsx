@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { LinkRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
@@ -53,14 +53,16 @@ export function JoinCodeStep({
         keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
       />
       {canRestoreAccount && (
-        <ListSection title="New phone?">
-          <LinkRow
-            icon="cloud-download"
-            label="Sign in to your account"
-            description="Brings back your synced logs"
-            onPress={() => navigate('SignIn')}
-          />
-        </ListSection>
+        <View className="pt-4">
+          <ListSection title="New phone?">
+            <LinkRow
+              icon="cloud-download"
+              label="Sign in to your account"
+              description="Brings back your synced logs"
+              onPress={() => navigate('SignIn')}
+            />
+          </ListSection>
+        </View>
       )}
     </StackScreen>
   );

@@ -7,13 +7,13 @@ import { Text } from '@/app/components/ui/Text';
 import type { SleepKind } from '@/app/domain/records';
 import type { Instant } from '@/app/domain/time';
 import { useLayoutSize } from '@/app/hooks/useLayoutSize';
+import { formatShortName } from '@/app/text/formatShortName';
 
 import { ElapsedTimer } from './ElapsedTimer';
 import { ToggleMoon } from './ToggleMoon';
 
 const MIN_HEIGHT_SHARE = 0.4;
 const MOON_MARGIN = { horizontal: 48, vertical: 6 };
-const MAX_HINT_NAME_LENGTH = 20;
 const PRESSED_SCALE = 0.97;
 const PRESS_TIMING = { duration: 120 };
 
@@ -42,8 +42,7 @@ export function SessionToggleButton({
 
   const isAsleep = sessionStart !== null;
   const label = isAsleep ? 'End sleep' : `Start ${kind}`;
-  const [firstName] = babyName.split(' ');
-  const hint = `Tap when ${babyName.length > MAX_HINT_NAME_LENGTH ? firstName : babyName} ${isAsleep ? 'wakes' : 'falls asleep'}`;
+  const hint = `Tap when ${formatShortName(babyName)} ${isAsleep ? 'wakes' : 'falls asleep'}`;
 
   return (
     <Pressable

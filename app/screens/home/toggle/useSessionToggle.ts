@@ -5,6 +5,7 @@ import { useActions } from '@/app/hooks/useAppState';
 import { useClockFormat } from '@/app/hooks/useFormats';
 import { useSave } from '@/app/hooks/useSave';
 import { useUndoToast } from '@/app/hooks/useUndoToast';
+import { formatShortName } from '@/app/text/formatShortName';
 import { formatTime } from '@/app/text/formatTime';
 
 interface SessionToggleActions {
@@ -37,7 +38,7 @@ export function useSessionToggle(
         const result = await actions.startSession({ babyId: baby.id, kind, source: 'tap', at });
         if (!result.ok) return;
         void haptics.playLightImpact();
-        const message = `${baby.name}’s ${kind} started at ${formatTime(at, clockFormat)}`;
+        const message = `${formatShortName(baby.name)}’s ${kind} started at ${formatTime(at, clockFormat)}`;
         showUndoToast(message, () => actions.deleteSession(result.value));
       });
     },

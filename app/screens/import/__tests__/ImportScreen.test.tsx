@@ -41,7 +41,7 @@ test('previews a file without saving it', async () => {
   const app = await chooseFile(HUCKLEBERRY_LINES);
 
   expect(await findHeading('2 sleeps')).toBeOnTheScreen();
-  expect(screen.getByText('21 October 2026')).toBeOnTheScreen();
+  expect(screen.getByText('21 Oct 2026')).toBeOnTheScreen();
   expect(app.getLog().sessions).toEqual([]);
 });
 

@@ -41,6 +41,22 @@ test('shows today’s totals on the first day', async () => {
   expect(screen.getByLabelText('Day sleep, 45 min, No average yet')).toBeOnTheScreen();
 });
 
+test('names today’s nap when the week holds only last night', async () => {
+  const lastNight = buildSleepSession('2027-01-08 19:30', '06:10', { kind: 'night' });
+  await openInsights([lastNight, buildSleepSession('09:00', '09:45')]);
+
+  expect(screen.getByText('45 min so far today')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-02', 'Week'],
+  ['2027-01-01', '4 weeks'],
+])('opens a log that began on %s with the range "%s"', async (date, expectedRange) => {
+  await openInsights([buildSleepSession(`${date} 09:00`, `${date} 10:00`)]);
+
+  expect(screen.getByRole('radio', { name: expectedRange })).toBeChecked();
+});
+
 test('moves the week on when the app resumes the next day', async () => {
   const app = await openInsights(TWO_DAYS);
 
@@ -62,6 +78,7 @@ test('marks each partly logged day', async () => {
 
 test('gives the chart a spoken summary', async () => {
   await openInsights(TWO_DAYS);
+  await chooseOption('4 weeks');
 
   expect(
     screen.getByLabelText(
@@ -72,6 +89,7 @@ test('gives the chart a spoken summary', async () => {
 
 test('labels the chart’s weeks once it is measured', async () => {
   await openInsights(TWO_DAYS);
+  await chooseOption('4 weeks');
 
   fireEvent(screen.getByLabelText(/^Yesterday/), 'layout', {
     nativeEvent: { layout: { width: 290, height: 144 } },
@@ -86,7 +104,7 @@ test('shows a week’s average day for a bar of the year', async () => {
   await chooseOption('Year');
   await pressButton('2 – 8 Jan · Average day, 13 h 40 m');
 
-  expect(screen.getByText('Naps a day: 2')).toBeOnTheScreen();
+  expect(screen.getByText('2 naps a day')).toBeOnTheScreen();
 });
 
 describe('with a day selected', () => {

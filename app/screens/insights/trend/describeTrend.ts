@@ -109,16 +109,21 @@ function describeDay(
   return lines;
 }
 
+/** `2.9 naps a day`. Null without an average, or for one that rounds to zero. */
+function describeMeanCount(meanCount: number | null, noun: string, period: string): string | null {
+  const count = Number(formatMeanCount(meanCount ?? 0));
+  return count === 0 ? null : `${formatCount(count, noun)} a ${period}`;
+}
+
 function describeWeek({ period, napMin, nightMin }: TrendBar): DetailLine[] {
   const { napCount, wakingCount } = period.averages;
   const lines: DetailLine[] = [];
   if (napMin > 0) {
-    const description = napCount === null ? null : `Naps a day: ${formatMeanCount(napCount)}`;
+    const description = describeMeanCount(napCount, 'nap', 'day');
     lines.push({ kind: 'nap', label: 'Day sleep', description, value: formatDuration(napMin) });
   }
   if (nightMin > 0) {
-    const description =
-      wakingCount === null ? null : `Wakings a night: ${formatMeanCount(wakingCount)}`;
+    const description = describeMeanCount(wakingCount, 'waking', 'night');
     lines.push({
       kind: 'night',
       label: 'Night sleep',

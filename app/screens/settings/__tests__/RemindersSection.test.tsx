@@ -15,24 +15,24 @@ async function openSettings(notifierState, settings) {
   return { ...app, notifier };
 }
 
-const getSwitch = () => screen.getByRole('switch', { name: 'Window reminders' });
+const getSwitch = () => screen.getByRole('switch', { name: 'Remind me' });
 
 test('asks for the permission only when the switch is turned on', async () => {
   const { notifier } = await openSettings({ permission: 'undetermined' });
   expect(notifier.permission).toBe('undetermined');
-  await toggleSwitch('Window reminders');
+  await toggleSwitch('Remind me');
   expect(getSwitch()).toBeChecked();
 });
 
 test('schedules once the permission is granted on a phone that restored the setting', async () => {
   const { notifier } = await openSettings({ permission: 'undetermined' }, { notifyEnabled: true });
-  await toggleSwitch('Window reminders');
+  await toggleSwitch('Remind me');
   expect(notifier.scheduled).toHaveLength(1);
 });
 
 test('stays off and links to the system settings when the permission is denied', async () => {
   const { notifier } = await openSettings({ permission: 'undetermined', promptAnswer: 'denied' });
-  await toggleSwitch('Window reminders');
+  await toggleSwitch('Remind me');
   await pressButton('Open phone settings');
   expect(getSwitch()).not.toBeChecked();
   expect(notifier).toMatchObject({ scheduled: [], openedSettings: ['notifications'] });

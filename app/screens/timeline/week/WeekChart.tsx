@@ -22,7 +22,7 @@ interface WeekChartProps {
 export function WeekChart({ week, currentWindow, now, steps }: WeekChartProps): ReactElement {
   const [{ width }, measureLayout] = useLayoutSize();
   return (
-    <Card className="px-4 py-3" {...createSwipeHandlers(steps)}>
+    <Card className="px-4 py-2.5" {...createSwipeHandlers(steps)}>
       <HourAxis />
       <View onLayout={measureLayout} className="pt-1">
         {week.days.map((day) => (
@@ -35,7 +35,7 @@ export function WeekChart({ week, currentWindow, now, steps }: WeekChartProps): 
           />
         ))}
       </View>
-      <Legend aria-hidden className="pt-1.5">
+      <Legend aria-hidden className="pt-0.5">
         <LegendItem label="Night" swatchClassName="h-3.5 w-3.5 rounded bg-night" />
         <LegendItem label="Nap" swatchClassName="h-2.5 w-3 rounded-[3px] bg-nap" />
         <LegendItem label="Feed" swatchClassName="h-1.5 w-1.5 rounded-full bg-feed" />

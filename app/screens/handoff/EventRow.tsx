@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '@/app/components/ui/Icon';
 import { Text } from '@/app/components/ui/Text';
 
 import type { EventText } from './describeHandoff';
-import { TitledCard } from './TitledCard';
+import { TitledRow } from './TitledRow';
 
-interface EventCardProps {
-  icon: IconName;
+export function EventRow({
+  title,
+  event,
+}: {
   title: string;
   event: EventText | null;
-}
-
-export function EventCard({ icon, title, event }: EventCardProps): ReactElement {
+}): ReactElement {
   return (
-    <TitledCard icon={icon} title={title} className="flex-1">
+    <TitledRow title={title}>
       {event ? (
-        <View accessible>
+        <View accessible className="flex-row flex-wrap items-baseline gap-x-2.5">
           <Text variant="figure">{event.time}</Text>
-          <Text variant="detail">{event.elapsed ?? event.date}</Text>
-
+          <Text variant="strong" className="grow">
+            {event.elapsed ?? event.date}
+          </Text>
           <Text variant="detail" tone="muted">
             {event.detail}
           </Text>
@@ -28,6 +28,6 @@ export function EventCard({ icon, title, event }: EventCardProps): ReactElement 
       ) : (
         <Text>Not logged</Text>
       )}
-    </TitledCard>
+    </TitledRow>
   );
 }
