@@ -75,7 +75,8 @@ impl Socket<'_> {
     }
 
     async fn handle_signal(&mut self, claims: &Claims, signal: Signal) -> Result<(), Disconnect> {
-        for baby_id in resolve_signal(self.state, claims, signal).await? {
+        // Boxed, so that an idle socket does not hold the memory of the query futures.
+        for baby_id in Box::pin(resolve_signal(self.state, claims, signal)).await? {
             let text = serde_json::to_string(&LiveChange { baby_id }).expect("a UUID serializes");
             self.session.text(text).await?;
         }
