@@ -10,7 +10,7 @@ const TEXT_ON_SURFACE = [
 ];
 
 describe.each(Object.entries(HIGH_CONTRAST_PALETTES))('the %s palette', (_name, palette) => {
-  it.each(TEXT_ON_SURFACE)('gives %s on %s a contrast of at least 7:1', (text, surface) => {
+  test.each(TEXT_ON_SURFACE)('gives %s on %s a contrast of at least 7:1', (text, surface) => {
     expect(getContrastRatio(palette[text], palette[surface])).toBeGreaterThanOrEqual(7);
   });
 });
