@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { DateTimeButton } from '@/app/components/DateTimeButton';
 import { Field } from '@/app/components/ui/Field';
 import { type Option, SegmentedControl } from '@/app/components/ui/SegmentedControl';
-import { Text } from '@/app/components/ui/Text';
 import type { DayRange } from '@/app/domain/summaries/dayRange';
 import { moveRangeEdge, type RangeChoice } from '@/app/reports/reportRange';
 import { formatMediumDate } from '@/app/text/formatSummary';
@@ -38,21 +37,20 @@ export function DateRangeField({
   return (
     <Field label="Dates" error={error}>
       <SegmentedControl label="Dates" options={PRESETS} value={choice} onChange={onChange} />
-      <View className="-mx-[5px] flex-row flex-wrap gap-y-2.5">
+      <View className="-mx-[5px] flex-row flex-wrap gap-y-2.5 pt-1">
         {EDGES.map(({ edge, label }) => (
-          <View key={edge} className="min-w-[50%] grow gap-1 px-[5px]">
-            <Text aria-hidden variant="caption" tone="muted" className="px-1">
-              {label}
-            </Text>
-            <DateTimeButton
-              label={label}
-              mode="date"
-              value={range[edge]}
-              text={formatMediumDate(range[edge])}
-              hasError={error !== undefined}
-              onChange={(instant) => onChange(moveRangeEdge(range, edge, instant))}
-              className="gap-1 px-3"
-            />
+          <View key={edge} className="min-w-[50%] grow px-[5px]">
+            <Field label={label}>
+              <DateTimeButton
+                label={label}
+                mode="date"
+                value={range[edge]}
+                text={formatMediumDate(range[edge])}
+                hasError={error !== undefined}
+                onChange={(instant) => onChange(moveRangeEdge(range, edge, instant))}
+                className="gap-1 px-3"
+              />
+            </Field>
           </View>
         ))}
       </View>

@@ -4,8 +4,6 @@ import { HistoryLoading } from '@/app/components/HistoryLoading';
 import { LinkRow } from '@/app/components/ListRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
-import { Field } from '@/app/components/ui/Field';
-import { type Option, SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import { useAppState } from '@/app/hooks/useAppState';
 import { useFormLog } from '@/app/hooks/useFormLog';
 import { useIsBabyOnServer } from '@/app/hooks/useIsBabyOnServer';
@@ -21,16 +19,10 @@ import { useAppNavigation } from '@/app/screens/routes';
 import { DateRangeField } from './DateRangeField';
 import { ShareLinkButton } from './links/ShareLinkButton';
 import { ReportCard } from './ReportCard';
-import { FORMAT_ICONS, FORMAT_LABELS, REPORT_ERROR_MESSAGES } from './reportLabels';
+import { REPORT_ERROR_MESSAGES } from './reportLabels';
 import { ShareFileButton } from './ShareFileButton';
 
 const TITLE = 'Export a report';
-
-const FORMAT_OPTIONS = (['pdf', 'csv'] as const).map((format): Option<ReportFormat> => ({
-  value: format,
-  label: FORMAT_LABELS[format],
-  icon: FORMAT_ICONS[format],
-}));
 
 export function ExportScreen(): ReactElement {
   const log = useFormLog();
@@ -61,15 +53,7 @@ export function ExportScreen(): ReactElement {
         </>
       }
     >
-      <ReportCard request={request} contents={contents} />
-      <Field label="Format">
-        <SegmentedControl
-          label="Format"
-          options={FORMAT_OPTIONS}
-          value={format}
-          onChange={setFormat}
-        />
-      </Field>
+      <ReportCard request={request} contents={contents} onFormatChange={setFormat} />
       <DateRangeField
         choice={rangeChoice}
         range={request.range}

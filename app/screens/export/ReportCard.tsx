@@ -2,15 +2,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/app/components/ui/Card';
+import { type Option, SegmentedControl } from '@/app/components/ui/SegmentedControl';
 import { Text } from '@/app/components/ui/Text';
 import type { Result } from '@/app/domain/result';
 import { countDays } from '@/app/domain/summaries/dayRange';
-import type { ReportContents, ReportErrorCode, ReportRequest } from '@/app/reports/reportFile';
+import type {
+  ReportContents,
+  ReportErrorCode,
+  ReportFormat,
+  ReportRequest,
+} from '@/app/reports/reportFile';
 import { formatCount } from '@/app/text/formatQuantity';
 import { formatShortName } from '@/app/text/formatShortName';
 
 import { ReportIllustration } from './ReportIllustration';
-import { FORMAT_DESCRIPTIONS } from './reportLabels';
+import { FORMAT_DESCRIPTIONS, FORMAT_ICONS, FORMAT_LABELS } from './reportLabels';
+
+const FORMAT_OPTIONS = (['pdf', 'csv'] as const).map((format): Option<ReportFormat> => ({
+  value: format,
+  label: FORMAT_LABELS[format],
+  icon: FORMAT_ICONS[format],
+}));
 
 function CountFigure({ count, unit }: { count: number; unit: string }): ReactElement {
   const text = formatCount(count, unit);
@@ -30,11 +42,13 @@ function CountFigure({ count, unit }: { count: number; unit: string }): ReactEle
 interface ReportCardProps {
   request: ReportRequest;
   contents: Result<ReportContents, ReportErrorCode>;
+  onFormatChange(format: ReportFormat): void;
 }
 
 export function ReportCard({
   request: { log, range, format },
   contents,
+  onFormatChange,
 }: ReportCardProps): ReactElement {
   const { sessionCount, feedCount } = contents.ok
     ? contents.value
@@ -57,6 +71,13 @@ export function ReportCard({
       <Text variant="detail" tone="muted">
         {FORMAT_DESCRIPTIONS[format]}
       </Text>
+      <SegmentedControl
+        label="Format"
+        options={FORMAT_OPTIONS}
+        value={format}
+        onChange={onFormatChange}
+        className="mt-1"
+      />
     </Card>
   );
 }

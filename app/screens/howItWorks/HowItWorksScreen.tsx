@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ExplanationRow } from '@/app/components/ExplanationRow';
 import { ListSection } from '@/app/components/ListSection';
 import { Notice } from '@/app/components/Notice';
 import { StackScreen } from '@/app/components/StackScreen';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/app/screens/routes';
 
 import { CurrentRangeCard } from './CurrentRangeCard';
 import { explainSuggestions } from './explainSuggestions';
-import { ExplanationRow } from './ExplanationRow';
 import { NarrowingIllustration } from './NarrowingIllustration';
 
 export function HowItWorksScreen(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MoonIllustration } from '@/app/components/artwork/MoonIllustration';
-import { InfoRow } from '@/app/components/ListRow';
+import { ExplanationRow } from '@/app/components/ExplanationRow';
 import { ListSection } from '@/app/components/ListSection';
 import { StackScreen } from '@/app/components/StackScreen';
 import { Text } from '@/app/components/ui/Text';
@@ -24,7 +24,7 @@ export function PrivacyScreen(): ReactElement {
       {PRIVACY_SECTIONS.map(({ title, rows }) => (
         <ListSection key={title} title={title}>
           {rows.map((row) => (
-            <InfoRow key={row.label} {...row} />
+            <ExplanationRow key={row.title} {...row} />
           ))}
         </ListSection>
       ))}

@@ -2,7 +2,7 @@ import type { IconName } from '@/app/components/ui/Icon';
 
 interface PrivacySection {
   title: string;
-  rows: { icon: IconName; label: string; description: string }[];
+  rows: { icon: IconName; title: string; text: string }[];
 }
 
 /** docs/privacy.md states the same facts in full. */
@@ -12,21 +12,18 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     rows: [
       {
         icon: 'phone-portrait',
-        label: 'Your log lives here',
-        description:
-          'Suggestions are worked out on this phone. With sync off, Napling sends nothing anywhere.',
+        title: 'Your log lives here',
+        text: 'Suggestions are worked out on this phone. With sync off, Napling sends nothing anywhere.',
       },
       {
         icon: 'archive',
-        label: 'Part of your phone’s backup',
-        description:
-          'If iCloud or Google backs up this phone, the log is included. Your sign-in never moves to another phone.',
+        title: 'Part of your phone’s backup',
+        text: 'If iCloud or Google backs up this phone, the log is included. Your sign-in never moves to another phone.',
       },
       {
         icon: 'notifications',
-        label: 'Visible at a glance',
-        description:
-          'Reminders and widgets show your baby’s name and times, also on the Lock Screen.',
+        title: 'Visible at a glance',
+        text: 'Reminders and widgets show your baby’s name and times, also on the Lock Screen.',
       },
     ],
   },
@@ -35,20 +32,18 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     rows: [
       {
         icon: 'cloud',
-        label: 'What the server stores',
-        description:
-          'Your email, and each synced baby’s profile, sleeps and feeds. Handoff notes and settings stay here.',
+        title: 'What the server stores',
+        text: 'Your email, and each synced baby’s profile, sleeps and feeds. Handoff notes and settings stay here.',
       },
       {
         icon: 'people',
-        label: 'Who can see it',
-        description:
-          'The people who share the log. It isn’t end-to-end encrypted, so whoever runs the server could read it. It’s used only to sync.',
+        title: 'Who can see it',
+        text: 'The people who share the log. It isn’t end-to-end encrypted, so whoever runs the server could read it. It’s used only to sync.',
       },
       {
         icon: 'link',
-        label: 'Report links',
-        description: 'Anyone with a link can open that report for 7 days, or until you revoke it.',
+        title: 'Report links',
+        text: 'Anyone with a link can open that report for 7 days, or until you revoke it.',
       },
     ],
   },
@@ -57,14 +52,13 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     rows: [
       {
         icon: 'trash',
-        label: 'From this phone',
-        description: 'Delete all data, in Settings, removes everything that Napling keeps here.',
+        title: 'From this phone',
+        text: 'Delete all data, in Settings, removes everything that Napling keeps here.',
       },
       {
         icon: 'cloud-offline',
-        label: 'From the server',
-        description:
-          'In Storage you can erase a log that you own, or delete your account. A partner’s phone keeps its own copy.',
+        title: 'From the server',
+        text: 'In Storage you can erase a log that you own, or delete your account. A partner’s phone keeps its own copy.',
       },
     ],
   },

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '@/app/components/ui/Icon';
-import { IconCircle } from '@/app/components/ui/IconCircle';
-import { Text } from '@/app/components/ui/Text';
+import type { IconName } from './ui/Icon';
+import { IconCircle } from './ui/IconCircle';
+import { Text } from './ui/Text';
 
 interface ExplanationRowProps {
   icon: IconName;
