@@ -17,9 +17,12 @@ describe('storage format 1', () => {
     expect(state.quarantinedCount).toBe(0);
   });
 
-  test('yields the baby and the settings', () => {
+  test('yields the babies and the settings', () => {
     expect(state).toMatchObject({
-      logs: [{ baby: { name: 'Zoë', birthDate: '2026-09-09', gestationalWeeks: 32 } }],
+      logs: [
+        { baby: { name: 'Zoë', birthDate: '2026-09-09', gestationalWeeks: 32 } },
+        { baby: { name: 'Theo' } },
+      ],
       settings: { leadMin: 15, amountUnit: 'oz', handoffNotes: { [BABY_ID]: 'Blue blanket' } },
     });
   });
