@@ -8,6 +8,7 @@ import type { ImportFile } from './readImportFile';
 
 const MORNING_END_MS = 8 * HOUR_MS;
 const EVENING_START_MS = EVENING_START_MINUTE * MINUTE_MS;
+const ISO_DATE_PATTERN = /^\d{4}-/;
 
 /** A file with this many rows on a 24-hour clock would hold an hour above 12. */
 const MIN_CONCLUSIVE_ROW_COUNT = 10;
@@ -21,20 +22,28 @@ export interface TimeConventions {
   nextDayRows: ReadonlySet<ImportRow>;
 }
 
+function hasTime(rows: readonly ImportRow[], predicate: (time: Timestamp) => boolean): boolean {
+  return rows.some(({ start, end }) => (start && predicate(start)) || (end && predicate(end)));
+}
+
+function is24HourTime({ clock, offset }: Timestamp): boolean {
+  return clock === '24h' || (clock === 'unknown' && offset !== null);
+}
+
 /**
  * True when a time such as `1:30` may be on a 12-hour clock. Reading it as written would move an
  * afternoon nap into the night.
  */
 function isDayPeriodRequired(rows: readonly ImportRow[]): boolean {
-  const hasTime = (predicate: (timestamp: Timestamp) => boolean): boolean =>
-    rows.some(({ start, end }) => (start && predicate(start)) || (end && predicate(end)));
-  if (hasTime(({ clock }) => clock === '24h')) return false;
+  if (hasTime(rows, is24HourTime)) return false;
+  if (hasTime(rows, ({ clock }) => clock === '12h')) return true;
 
-  const isLongFile = rows.length >= MIN_CONCLUSIVE_ROW_COUNT;
-  return hasTime(
-    ({ clock, dateText, timeOfDayMs }) =>
-      clock === '12h' || (timeOfDayMs < MORNING_END_MS && (dateText === '' || isLongFile)),
-  );
+  const isEarly = ({ timeOfDayMs }: Timestamp): boolean => timeOfDayMs < MORNING_END_MS;
+  if (rows.length >= MIN_CONCLUSIVE_ROW_COUNT) return hasTime(rows, isEarly);
+
+  // A short file may really hold only mornings, so only times that look typed are doubted.
+  const typedRows = rows.filter(({ start }) => !ISO_DATE_PATTERN.test(start?.dateText ?? ''));
+  return hasTime(typedRows, (time) => isEarly(time) && time.dateText === '');
 }
 
 function isOldestFirst(rows: readonly ImportRow[], dateOrder: DateOrder): boolean {

@@ -23,12 +23,16 @@ test.each([
   expect(skippedRows).toMatchObject([{ reason: 'missingDayPeriod' }]);
 });
 
-test('reads no sleep from ten dated rows without am, pm or an hour above 12', async () => {
-  const rows = Array.from({ length: 10 }, (_, index) => `10/${index + 13}/2026 1:15,75`);
+test.each([
+  ['1:15', 0],
+  ['01:15', 0],
+  ['01:15+01:00', 10],
+])('ten dated rows that all start at %s give %d sleeps', async (time, sessionCount) => {
+  const rows = Array.from({ length: 10 }, (_, index) => `2026-10-${index + 13} ${time},75`);
 
   const { sessions } = await previewLines(['Start,Duration (min)', ...rows]);
 
-  expect(sessions).toEqual([]);
+  expect(sessions).toHaveLength(sessionCount);
 });
 
 test.each(['', '2026-10-21'])('continues a night past midnight under the date %j', async (date) => {

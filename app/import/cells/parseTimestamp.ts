@@ -45,17 +45,10 @@ function parseHour(hourText: string, dayPeriod: string | undefined): number | nu
   return (hour % 12) + (isAfternoon ? 12 : 0);
 }
 
-/** A spreadsheet saves a typed `1:30` as `01:30`, so a leading zero counts only beside a date. */
-function getClock(
-  hourText: string,
-  dayPeriod: string | undefined,
-  dateText: string,
-): Timestamp['clock'] {
+/** A leading zero proves nothing, because a spreadsheet saves a typed `1:30` as `01:30`. */
+function getClock(hour: number, dayPeriod: string | undefined): Timestamp['clock'] {
   if (dayPeriod !== undefined) return '12h';
-  const hour = Number(hourText);
-  return hour === 0 || hour > 12 || (hourText.startsWith('0') && dateText !== '')
-    ? '24h'
-    : 'unknown';
+  return hour === 0 || hour > 12 ? '24h' : 'unknown';
 }
 
 function parseOffset(sign: string, hours = '0', minutes = '0'): number {
@@ -90,7 +83,7 @@ export function parseTimestamp(text: string): Timestamp | null {
   const timeOfDayMs = hour * HOUR_MS + minute * MINUTE_MS + second * SECOND_MS;
   if (timeOfDayMs > DAY_MS) return null;
 
-  const timestamp = { dateText, timeOfDayMs, clock: getClock(hourText, dayPeriod, dateText) };
+  const timestamp = { dateText, timeOfDayMs, clock: getClock(hour, dayPeriod) };
   if (sign === undefined) return { ...timestamp, offset: utc === undefined ? null : 'utc' };
   const offset = parseOffset(sign, match[8], match[9]);
   return offset >= -12 * 60 && offset <= 14 * 60 ? { ...timestamp, offset } : null;
