@@ -54,7 +54,7 @@ function describeNight(
       `last feed ${formatTime(time, clockFormat)}, ${FEED_TYPE_LABELS[type].toLowerCase()}`,
     );
   }
-  const value = formatDuration(Math.floor(night.sleepMin));
+  const value = formatDuration(night.sleepMin);
   return { label: 'Tonight so far', value, hint: parts.join(' · '), basis: null };
 }
 
@@ -70,7 +70,7 @@ function describeSleep(state: AsleepState, now: Instant, clockFormat: ClockForma
   if (night) {
     const wakings =
       night.wakingCount === 0 ? 'No wakings' : formatCount(night.wakingCount, 'waking');
-    return describeNight(night, wakings, clockFormat);
+    return describeNight({ ...night, sleepMin: Math.floor(night.sleepMin) }, wakings, clockFormat);
   }
   const hint = describeUsualNap(state.usualNapDuration);
   return { label: 'Nap so far', value: formatElapsed(session.start, now), hint, basis: null };

@@ -2,8 +2,10 @@ import { type AmountUnit, convertFromMl } from '@/app/domain/amounts';
 import { getMinutesBetween, type Instant, SECOND_MS } from '@/app/domain/time';
 import type { SessionTimes } from '@/app/domain/validation/validateSession';
 
-/** `52 min` or `1 h 40 m`. A negative `durationMin`, from clock skew, reads as `0 min`. */
+/** `4 s`, `52 min` or `1 h 40 m`. A negative `durationMin`, from clock skew, reads as `0 min`. */
 export function formatDuration(durationMin: number): string {
+  const seconds = Math.round(durationMin * 60);
+  if (seconds > 0 && seconds < 60) return `${seconds} s`;
   const minutes = Math.max(0, Math.round(durationMin));
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} m`;
 }

@@ -117,3 +117,11 @@ test('shows no negative time for a start from a fast clock', () => {
 test('shows no negative time for a wake from a fast clock', () => {
   expect(getLines('09:55', [morningNap])).toContain('Awake for 0 min');
 });
+
+test.each([
+  ['02:59:40', '2 h 0 m'],
+  [null, '1 h 59 m'],
+])('at 02:59:40, totals a night from 01:00 with the end %s as %s', (end, expected) => {
+  const session = buildSleepSession('01:00', end, { kind: 'night' });
+  expect(getLines('02:59:40', [session])).toContain(expected);
+});

@@ -9,6 +9,8 @@ import {
 } from '../formatQuantity';
 
 test.each([
+  [4 / 60, '4 s'],
+  [0.999, '1 min'],
   [52, '52 min'],
   [100, '1 h 40 m'],
   [119.6, '2 h 0 m'],
