@@ -87,7 +87,7 @@ export const LIGHT_PALETTE: Palette = {
   divider: '#14294A1A',
   backdrop: '#14294A73',
   foreground: '#14294A',
-  muted: '#4F6080',
+  muted: '#485978',
   accent: '#F0C878',
   onAccent: '#14294A',
   accentText: '#80560F',
