@@ -40,7 +40,7 @@ export function DateTimeField({
             text={texts[part]}
             hasError={error !== undefined}
             onChange={(picked) => onChange({ part, value: picked })}
-            className="flex-1"
+            className={part === 'date' ? 'flex-1' : 'min-w-[137px]'}
           />
         ))}
       </View>

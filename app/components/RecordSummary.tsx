@@ -19,7 +19,7 @@ export function RecordSummary({ kind, label, figure, children }: RecordSummaryPr
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1 pl-1">
-          <Text variant="label" tone="muted">
+          <Text variant="label" tone="muted" numberOfLines={2}>
             {label}
           </Text>
           <Text variant={kind === 'feed' ? 'title' : 'hero'} tone="accentText">

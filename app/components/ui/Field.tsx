@@ -19,7 +19,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View className="gap-2">
-      <Text variant="label" tone="muted" className="px-1">
+      <Text variant="label" tone="muted" numberOfLines={2} className="px-1">
         {label}
       </Text>
       {children}
