@@ -20,7 +20,7 @@ export function AmountUnitControl(): ReactElement {
         options={OPTIONS}
         value={useAmountUnit()}
         onChange={(amountUnit) => save(() => actions.updateSettings({ amountUnit }))}
-        className="min-h-14 min-w-28"
+        className="min-h-14"
       />
     </Field>
   );

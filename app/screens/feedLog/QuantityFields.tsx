@@ -44,7 +44,9 @@ export function QuantityFields({
               onChangeText={(text) => onChange({ amount: { text } })}
             />
           </View>
-          <AmountUnitControl />
+          <View className="w-28">
+            <AmountUnitControl />
+          </View>
         </View>
         {lastAmountMl !== null && (
           <PillButton

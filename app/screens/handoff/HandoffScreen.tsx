@@ -15,6 +15,7 @@ import { useShareText } from '@/app/hooks/useShareText';
 import { FORECAST_NOTE } from '@/app/text/describeForecast';
 import { formatShortName } from '@/app/text/formatShortName';
 import { HIGH_CONTRAST_PALETTES } from '@/app/theme/highContrastPalettes';
+import { DIM_PALETTE } from '@/app/theme/palettes';
 
 import { CurrentStateCard } from './CurrentStateCard';
 import { describeHandoff } from './describeHandoff';
@@ -30,7 +31,7 @@ export function HandoffScreen(): ReactElement {
   const now = useNow();
   const clockFormat = useClockFormat();
   const amountUnit = useAmountUnit();
-  const { colorScheme } = useTheme();
+  const { colorScheme, palette } = useTheme();
   const shareText = useShareText();
 
   const handoff = describeHandoff(log, { now, clockFormat, amountUnit });
@@ -41,6 +42,7 @@ export function HandoffScreen(): ReactElement {
         title={`${formatShortName(handoff.name)}’s day`}
         footer={
           <Button
+            variant={palette === DIM_PALETTE ? 'secondary' : 'primary'}
             icon="chatbubble-outline"
             label="Send as a message"
             onPress={() => shareText(formatHandoffMessage(handoff, note))}

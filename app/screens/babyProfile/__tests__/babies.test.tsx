@@ -122,7 +122,7 @@ describe('twins', () => {
 
     await chooseOption('Theo');
 
-    expect(screen.getByText('Theo · 5 weeks adjusted')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Theo’s day' })).toBeOnTheScreen();
   });
 
   test('the Undo of a start names its baby after a switch', async () => {
