@@ -1,7 +1,7 @@
 //! `POST /sync`: merges the records that a client pushes and returns those that it lacks.
 //!
-//! A sync takes at most four statements on one connection, however many records it carries:
-//! authorize, push, read the winners of any lost conflicts, and pull.
+//! A sync takes a fixed number of statements on one connection, however many records it
+//! carries: authorize, push, read the winners of any lost conflicts, and pull.
 
 mod cursor;
 mod queries;

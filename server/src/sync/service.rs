@@ -46,6 +46,11 @@ pub async fn sync_records(
 
     let page_size = MAX_RESPONSE_RECORDS.saturating_sub(winners.len());
     let page = pull_page(connection, baby_id, cursor, page_size).await?;
+    if page.records.is_empty() && cursor.revision() < revision_state.revision {
+        // The baby may have been erased since the access check. A client that is recovering from
+        // a 410 would read the empty page as the end of the history, and drop its own records.
+        members::authorize(connection, claims, baby_id).await?;
+    }
     Ok(SyncResponse::new(page, winners, rejected))
 }
 

@@ -89,3 +89,18 @@ async fn push_that_races_with_an_erasure_is_not_acknowledged() {
 
     response.assert_error(403, "notMember");
 }
+
+#[tokio::test]
+async fn pull_that_races_with_an_erasure_returns_403() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    // The table lock pauses the request between its access check and its pull.
+    let mut erasure = app.database.begin_transaction("LOCK records; DELETE FROM babies").await;
+    let commit_during_pull = async {
+        app.database.wait_for_blocked_query().await;
+        erasure.execute("COMMIT").await.unwrap();
+    };
+
+    let (response, ()) = tokio::join!(owner.sync(baby_id, json!({})), commit_during_pull);
+
+    response.assert_error(403, "notMember");
+}
