@@ -12,8 +12,9 @@ CREATE TABLE auth_sessions (
 CREATE INDEX ON auth_sessions (user_id);
 CREATE INDEX ON auth_sessions (expires_at);
 
+-- email_hash is a keyed hash, so an address is stored only while it has an account.
 CREATE TABLE sign_in_codes (
-    email text PRIMARY KEY,
+    email_hash bytea PRIMARY KEY,
     code_hash bytea NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz NOT NULL

@@ -36,6 +36,8 @@ CREATE TABLE invites (
     baby_id uuid PRIMARY KEY,
     created_by uuid NOT NULL,
     code_hash bytea NOT NULL UNIQUE,
+    -- A used invite stays until it expires, so that a join can be retried after a lost response.
+    is_used boolean NOT NULL DEFAULT false,
     expires_at timestamptz NOT NULL,
     FOREIGN KEY (baby_id, created_by) REFERENCES members ON DELETE CASCADE
 );

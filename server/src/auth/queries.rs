@@ -6,14 +6,14 @@ use super::email_address::EmailAddress;
 use super::sign_in_code::SignInCode;
 use crate::ids::{AuthSessionId, UserId};
 
-/// Replaces the previous code of `email`, if any.
-pub async fn store_code(pool: &PgPool, email: &EmailAddress, code_hash: &[u8]) -> sqlx::Result<()> {
+/// Replaces the address's previous code, if any.
+pub async fn store_code(pool: &PgPool, email_hash: &[u8], code_hash: &[u8]) -> sqlx::Result<()> {
     sqlx::query!(
         "
-        INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, $3)
-        ON CONFLICT (email) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0
+        INSERT INTO sign_in_codes (email_hash, code_hash, expires_at) VALUES ($1, $2, $3)
+        ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0
         ",
-        email.as_str(),
+        email_hash,
         code_hash,
         Utc::now() + SignInCode::LIFETIME,
     )
@@ -26,16 +26,16 @@ pub async fn store_code(pool: &PgPool, email: &EmailAddress, code_hash: &[u8]) -
 /// concurrent attempts count one by one.
 pub async fn attempt_code(
     connection: &mut PgConnection,
-    email: &EmailAddress,
+    email_hash: &[u8],
     code_hash: &[u8],
 ) -> sqlx::Result<bool> {
     let is_match = sqlx::query_scalar!(
         r#"
         UPDATE sign_in_codes SET attempt_count = attempt_count + 1
-        WHERE email = $1 AND expires_at > now() AND attempt_count < $3
+        WHERE email_hash = $1 AND expires_at > now() AND attempt_count < $3
         RETURNING code_hash = $2 AS "is_match!"
         "#,
-        email.as_str(),
+        email_hash,
         code_hash,
         SignInCode::MAX_ATTEMPTS,
     )
@@ -44,8 +44,8 @@ pub async fn attempt_code(
     Ok(is_match == Some(true))
 }
 
-pub async fn delete_code(connection: &mut PgConnection, email: &EmailAddress) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM sign_in_codes WHERE email = $1", email.as_str())
+pub async fn delete_code(connection: &mut PgConnection, email_hash: &[u8]) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM sign_in_codes WHERE email_hash = $1", email_hash)
         .execute(connection)
         .await?;
     Ok(())

@@ -48,7 +48,8 @@ pub async fn send_code(
         return Err(error);
     }
     // Stored only once sent, so an uncounted request never grants new attempts.
-    Ok(queries::store_code(&state.pool, email, &code.hash(&state.hasher, email)).await?)
+    let (email_hash, code_hash) = (email.hash(&state.hasher), code.hash(&state.hasher, email));
+    Ok(queries::store_code(&state.pool, &email_hash, &code_hash).await?)
 }
 
 pub async fn redeem_code(
@@ -56,14 +57,14 @@ pub async fn redeem_code(
     email: &EmailAddress,
     code: &SignInCode,
 ) -> ApiResult<Claims> {
-    let code_hash = code.hash(&state.hasher, email);
+    let (email_hash, code_hash) = (email.hash(&state.hasher), code.hash(&state.hasher, email));
     let mut transaction = state.pool.begin().await?;
-    if !queries::attempt_code(&mut transaction, email, &code_hash).await? {
+    if !queries::attempt_code(&mut transaction, &email_hash, &code_hash).await? {
         // Commits the attempt count.
         transaction.commit().await?;
         return Err(ApiError::InvalidSignInCode);
     }
-    queries::delete_code(&mut transaction, email).await?;
+    queries::delete_code(&mut transaction, &email_hash).await?;
     let expires_at = Utc::now() + SESSION_LIFETIME;
     let claims = queries::create_session(&mut transaction, email, expires_at).await?;
     transaction.commit().await?;

@@ -14,7 +14,8 @@ pub async fn store_invite(
     sqlx::query!(
         "
         INSERT INTO invites (baby_id, created_by, code_hash, expires_at) VALUES ($1, $2, $3, $4)
-        ON CONFLICT (baby_id) DO UPDATE SET created_by = $2, code_hash = $3, expires_at = $4
+        ON CONFLICT (baby_id) DO UPDATE
+        SET created_by = $2, code_hash = $3, expires_at = $4, is_used = false
         ",
         baby_id as BabyId,
         created_by as UserId,
@@ -41,10 +42,16 @@ pub async fn find_baby_id(
     .await
 }
 
-/// Returns `false` if the invite has been used or replaced in the meantime.
-pub async fn delete_invite(connection: &mut PgConnection, code_hash: &[u8]) -> sqlx::Result<bool> {
-    let result = sqlx::query!("DELETE FROM invites WHERE code_hash = $1", code_hash)
-        .execute(connection)
-        .await?;
+/// Returns `false` if the invite is already used, or has been replaced in the meantime.
+pub async fn mark_invite_used(
+    connection: &mut PgConnection,
+    code_hash: &[u8],
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE invites SET is_used = true WHERE code_hash = $1 AND NOT is_used",
+        code_hash
+    )
+    .execute(connection)
+    .await?;
     Ok(result.rows_affected() == 1)
 }

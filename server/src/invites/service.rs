@@ -44,34 +44,34 @@ pub async fn join_baby(state: &AppState, user_id: UserId, code: &JoinCode) -> Ap
     accounts::lock_user(&mut transaction, user_id).await?;
     // Counted in advance, so that a user over the limit learns nothing about the code.
     failure_counter.increment(&mut transaction).await?;
-    let Some(baby_id) = queries::find_baby_id(&mut transaction, &code_hash).await? else {
-        transaction.commit().await?;
-        return Err(ApiError::InvalidJoinCode);
-    };
-    failure_counter.decrement(&mut transaction).await?;
-
-    let share = redeem_invite(&mut transaction, baby_id, user_id, &code_hash).await?;
+    let share = redeem_invite(&mut transaction, user_id, &code_hash).await?;
+    if share.is_some() {
+        failure_counter.decrement(&mut transaction).await?;
+    }
     transaction.commit().await?;
-    Ok(share)
+    share.ok_or(ApiError::InvalidJoinCode)
 }
 
-/// An existing member gets their current share and leaves the invite unused.
+/// Returns `None` for an unknown, expired or used code. An existing member gets their share whether
+/// or not the code is used, and leaves it as it is, so a join can be retried.
 async fn redeem_invite(
     transaction: &mut PgTransaction<'_>,
-    baby_id: BabyId,
     user_id: UserId,
     code_hash: &[u8],
-) -> ApiResult<Share> {
+) -> ApiResult<Option<Share>> {
+    let Some(baby_id) = queries::find_baby_id(transaction, code_hash).await? else {
+        return Ok(None);
+    };
     babies::queries::lock_baby(transaction, baby_id).await?;
     let current_members = members::queries::list_members(transaction, baby_id).await?;
     if let Some(member) = current_members.iter().find(|member| member.user_id == user_id) {
-        return Ok(Share { baby_id, role: member.role, joined_at: member.joined_at });
+        return Ok(Some(Share { baby_id, role: member.role, joined_at: member.joined_at }));
     }
-    if !queries::delete_invite(transaction, code_hash).await? {
-        return Err(ApiError::InvalidJoinCode);
+    if !queries::mark_invite_used(transaction, code_hash).await? {
+        return Ok(None);
     }
     if current_members.len() >= MAX_MEMBERS {
         return Err(ApiError::MemberLimitReached { limit: MAX_MEMBERS });
     }
-    Ok(members::queries::insert_member(transaction, baby_id, user_id, Role::Partner).await?)
+    Ok(Some(members::queries::insert_member(transaction, baby_id, user_id, Role::Partner).await?))
 }

@@ -23,6 +23,17 @@ async fn deletion_leaves_no_personal_data() {
 }
 
 #[tokio::test]
+async fn deletion_leaves_no_address_in_an_unused_sign_in_code() {
+    let (app, owner, _) = start_app_with_baby().await;
+    app.obtain_code(EMAIL).await;
+
+    owner.delete_account().await;
+
+    let rows = format!("sign_in_codes WHERE sign_in_codes::text LIKE '%{EMAIL}%'");
+    assert_eq!(app.database.count_rows(&rows).await, 0);
+}
+
+#[tokio::test]
 async fn deletion_revokes_every_token() {
     let (app, phone, _) = start_app_with_baby().await;
     let tablet = app.sign_in(EMAIL).await;

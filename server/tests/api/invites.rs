@@ -40,6 +40,27 @@ async fn code_works_once_among_concurrent_users() {
 }
 
 #[tokio::test]
+async fn repeated_join_returns_the_same_share() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    let user = create_user(&app).await;
+    let code = owner.create_invite(baby_id).await;
+    let share = user.join_baby(&code).await.expect_json(200);
+
+    assert_eq!(user.join_baby(&code).await.expect_json(200), share);
+}
+
+#[tokio::test]
+async fn removed_partner_cannot_join_again_with_the_used_code() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    let user = create_user(&app).await;
+    let code = owner.create_invite(baby_id).await;
+    user.join_baby(&code).await;
+    owner.remove_member(baby_id, &user).await.assert_status(204);
+
+    user.join_baby(&code).await.assert_error(404, "invalidJoinCode");
+}
+
+#[tokio::test]
 async fn new_code_replaces_the_previous_one() {
     let (app, owner, baby_id) = start_app_with_baby().await;
     let user = create_user(&app).await;
@@ -91,6 +112,18 @@ async fn ten_failures_block_a_valid_code_for_an_hour() {
     user.join_baby(&code).await.assert_error(429, "rateLimited");
     app.database.advance_time("1 hour").await;
     user.join_baby(&code).await.assert_status(200);
+}
+
+#[tokio::test]
+async fn used_code_counts_as_a_failure() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    let code = owner.create_invite(baby_id).await;
+    create_user(&app).await.join_baby(&code).await;
+    let user = create_user(&app).await;
+
+    let responses = join_all((0..11).map(|_| user.join_baby(&code))).await;
+
+    assert_eq!((count_status(&responses, 404), count_status(&responses, 429)), (10, 1));
 }
 
 #[tokio::test]

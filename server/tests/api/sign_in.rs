@@ -122,6 +122,17 @@ async fn code_stops_working_after_five_concurrent_failures() {
 }
 
 #[tokio::test]
+async fn new_code_works_after_five_failures_with_the_previous_one() {
+    let app = start_app().await;
+    let previous_code = app.obtain_code(EMAIL).await;
+    join_all((0..5).map(|_| app.verify_code(EMAIL, get_incorrect_code(&previous_code)))).await;
+
+    let code = app.obtain_code(EMAIL).await;
+
+    app.verify_code(EMAIL, &code).await.assert_status(200);
+}
+
+#[tokio::test]
 async fn code_is_stored_neither_in_plain_text_nor_as_an_unkeyed_hash() {
     let app = start_app().await;
 
