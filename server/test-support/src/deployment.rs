@@ -1,11 +1,12 @@
-use serde_json::json;
+use jsonwebtoken::{EncodingKey, Header};
+use serde_json::{Value, json};
 use tempfile::TempDir;
 use tokio::process::Command;
 
-use crate::mail_catcher::MailCatcher;
+use crate::mail_catcher::{Encryption, MailCatcher};
 use crate::{ApiClient, ApiResponse, ServerProcess, TestDatabase, User};
 
-pub const JWT_SECRET: &str = "public-secret-for-integration-tests-only";
+const JWT_SECRET: &str = "public-secret-for-integration-tests-only";
 pub const PUBLIC_URL: &str = "https://sync.napling.test";
 
 /// A server with its own database, mail catcher and report directory.
@@ -23,7 +24,7 @@ impl Deployment {
     /// `settings` add to or override the server's environment variables.
     pub async fn start(binary_path: &'static str, settings: &[(&str, &str)]) -> Self {
         let database = TestDatabase::create().await;
-        let mail = MailCatcher::start().await;
+        let mail = MailCatcher::start(Encryption::None).await;
         let report_directory = TempDir::new().unwrap();
         let launcher = Launcher {
             binary_path,
@@ -37,7 +38,7 @@ impl Deployment {
                 ("PUBLIC_URL", PUBLIC_URL.to_owned()),
                 ("REPORT_DIRECTORY", report_directory.path().display().to_string()),
                 ("RUST_LOG", "info".to_owned()),
-                ("SMTP_URL", mail.url.clone()),
+                ("SMTP_URL", format!("smtp://{}", mail.address)),
             ],
         };
         let server = ServerProcess::spawn(launcher.build_command(settings)).await;
@@ -89,6 +90,12 @@ impl Deployment {
     pub fn count_report_files(&self) -> usize {
         self.report_directory.path().read_dir().unwrap().count()
     }
+}
+
+/// Signs `claims` with the secret that every `Deployment` uses.
+pub fn sign_token(claims: &Value) -> String {
+    let key = EncodingKey::from_secret(JWT_SECRET.as_bytes()).unwrap();
+    jsonwebtoken::encode(&Header::default(), claims, &key).unwrap()
 }
 
 struct Launcher {

@@ -2,6 +2,7 @@
 //! it over HTTP and WebSocket. Everything binds to loopback and is removed on drop.
 
 mod builders;
+mod certificate;
 mod client;
 mod database;
 mod deployment;
@@ -12,11 +13,12 @@ mod user;
 mod wait;
 
 pub use builders::{build_baby, build_feed, build_session, build_sessions, build_sync_body};
+pub use certificate::TestCertificate;
 pub use client::{ApiClient, ApiResponse};
 pub use database::TestDatabase;
-pub use deployment::{Deployment, JWT_SECRET, PUBLIC_URL};
+pub use deployment::{Deployment, PUBLIC_URL, sign_token};
 pub use live_socket::{LiveEvent, LiveSocket};
-pub use mail_catcher::MailCatcher;
+pub use mail_catcher::{Encryption, MailCatcher};
 pub use server_process::ServerProcess;
 pub use user::User;
 pub use wait::wait_until;

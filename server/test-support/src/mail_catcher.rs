@@ -1,9 +1,20 @@
 use std::io;
+use std::net::SocketAddr;
 use std::sync::{Arc, Mutex};
 
 use mail_parser::MessageParser;
-use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::io::{AsyncBufReadExt, AsyncRead, AsyncWrite, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
+use tokio_rustls::TlsAcceptor;
+
+const GREETING: &[u8] = b"220 localhost\r\n";
+
+#[derive(Clone)]
+pub enum Encryption {
+    None,
+    StartTls(TlsAcceptor),
+    ImplicitTls(TlsAcceptor),
+}
 
 #[derive(Clone)]
 pub struct Email {
@@ -21,22 +32,26 @@ struct State {
 
 /// A minimal SMTP server that keeps messages in memory. It stops with the runtime.
 pub struct MailCatcher {
-    pub url: String,
+    pub address: SocketAddr,
     state: Arc<Mutex<State>>,
 }
 
 impl MailCatcher {
-    pub async fn start() -> Self {
+    pub async fn start(encryption: Encryption) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
-        let url = format!("smtp://{}", listener.local_addr().unwrap());
+        let address = listener.local_addr().unwrap();
         let state = Arc::default();
         let server_state = Arc::clone(&state);
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
-                tokio::spawn(serve_connection(stream, Arc::clone(&server_state)));
+                tokio::spawn(serve_connection(
+                    stream,
+                    encryption.clone(),
+                    Arc::clone(&server_state),
+                ));
             }
         });
-        Self { url, state }
+        Self { address, state }
     }
 
     /// While failing, the server refuses each recipient with a reply that quotes the address.
@@ -57,11 +72,47 @@ impl MailCatcher {
     }
 }
 
-async fn serve_connection(stream: TcpStream, state: Arc<Mutex<State>>) -> io::Result<()> {
-    let (reader, mut writer) = stream.into_split();
+async fn serve_connection(
+    mut stream: TcpStream,
+    encryption: Encryption,
+    state: Arc<Mutex<State>>,
+) -> io::Result<()> {
+    match encryption {
+        Encryption::None => {
+            stream.write_all(GREETING).await?;
+            serve_commands(stream, &state).await
+        }
+        Encryption::StartTls(acceptor) => {
+            stream.write_all(GREETING).await?;
+            negotiate_starttls(&mut stream).await?;
+            serve_commands(acceptor.accept(stream).await?, &state).await
+        }
+        Encryption::ImplicitTls(acceptor) => {
+            let mut stream = acceptor.accept(stream).await?;
+            stream.write_all(GREETING).await?;
+            serve_commands(stream, &state).await
+        }
+    }
+}
+
+/// Answers the client's first two commands, EHLO and STARTTLS.
+async fn negotiate_starttls(stream: &mut TcpStream) -> io::Result<()> {
+    let (reader, mut writer) = stream.split();
+    let mut lines = BufReader::new(reader).lines();
+    for reply in ["250-localhost\r\n250 STARTTLS\r\n", "220 ready\r\n"] {
+        lines.next_line().await?;
+        writer.write_all(reply.as_bytes()).await?;
+    }
+    Ok(())
+}
+
+async fn serve_commands(
+    stream: impl AsyncRead + AsyncWrite,
+    state: &Mutex<State>,
+) -> io::Result<()> {
+    let (reader, mut writer) = tokio::io::split(stream);
     let mut lines = BufReader::new(reader).lines();
     let mut recipient = String::new();
-    writer.write_all(b"220 localhost\r\n").await?;
 
     while let Some(command) = lines.next_line().await? {
         let mut reply = "250 OK\r\n".to_owned();

@@ -1,6 +1,8 @@
 //! Authentication, heartbeats and closing of the live socket.
 
-use test_support::{LiveEvent, LiveSocket, build_sessions};
+use jsonwebtoken::dangerous::insecure_decode;
+use serde_json::Value;
+use test_support::{LiveEvent, LiveSocket, build_sessions, sign_token};
 
 use crate::fixtures::{EMAIL, start_app, start_app_with_baby, start_app_with_settings};
 
@@ -78,6 +80,20 @@ async fn account_deletion_closes_the_socket() {
     let mut socket = owner.open_subscribed_socket().await;
 
     owner.delete_account().await;
+
+    assert_eq!(socket.receive_event().await, LiveEvent::Closed(4401));
+}
+
+#[tokio::test]
+async fn token_that_expires_closes_its_socket() {
+    let app = start_app_with_settings(&[SHORT_HEARTBEAT]).await;
+    let mut owner = app.sign_in(EMAIL).await;
+    owner.create_baby().await;
+    let mut claims: Value = insecure_decode(owner.token.as_deref().unwrap()).unwrap().claims;
+    claims["exp"] = (jsonwebtoken::get_current_timestamp() + 1).into();
+    owner.client = owner.with_token(&sign_token(&claims));
+
+    let mut socket = owner.open_subscribed_socket().await;
 
     assert_eq!(socket.receive_event().await, LiveEvent::Closed(4401));
 }

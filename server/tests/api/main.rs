@@ -13,6 +13,7 @@ mod lifecycle;
 mod live;
 mod live_lifecycle;
 mod logs;
+mod mail_tls;
 mod members;
 mod outages;
 mod replica;
