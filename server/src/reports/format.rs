@@ -23,15 +23,19 @@ impl ReportFormat {
     }
 
     pub fn validate_content(self, content: &[u8]) -> ApiResult<()> {
-        let requirement = match self {
-            _ if content.is_empty() => "the body must not be empty",
-            Self::Pdf if !content.starts_with(b"%PDF-") => {
-                "an application/pdf body must start with %PDF-"
+        let (is_valid, requirement) = match self {
+            Self::Pdf => {
+                (content.starts_with(b"%PDF-"), "an application/pdf body must start with %PDF-")
             }
-            Self::Csv if str::from_utf8(content).is_err() => "a text/csv body must be UTF-8",
-            _ => return Ok(()),
+            Self::Csv => (
+                !content.is_empty() && str::from_utf8(content).is_ok(),
+                "a text/csv body must be non-empty UTF-8",
+            ),
         };
-        Err(ApiError::InvalidRequest(requirement.to_owned()))
+        if !is_valid {
+            return Err(ApiError::InvalidRequest(requirement.to_owned()));
+        }
+        Ok(())
     }
 
     pub fn content_type(self) -> Mime {

@@ -19,7 +19,7 @@ pub use baby::Baby;
 pub use feed::Feed;
 pub use sleep_session::SleepSession;
 
-/// The normalized JSON of a valid record, which is stored and returned without being parsed again.
+/// The normalized JSON of a valid record, which is stored and returned verbatim.
 pub type Document = sqlx::types::Json<Box<RawValue>>;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, sqlx::Type)]

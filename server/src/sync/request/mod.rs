@@ -95,14 +95,16 @@ fn read_id(json: &RawValue) -> ApiResult<String> {
 /// One upsert cannot write a row twice, so repeated ids are merged by the usual rule beforehand.
 fn keep_latest_versions(records: Vec<ValidRecord>) -> Vec<ValidRecord> {
     let mut latest_records: Vec<ValidRecord> = Vec::with_capacity(records.len());
-    let mut index_by_key = HashMap::with_capacity(records.len());
+    let mut index_by_key: HashMap<_, usize> = HashMap::with_capacity(records.len());
     for record in records {
         let key = (record.record_type, record.header.id);
-        let index = *index_by_key.entry(key).or_insert(latest_records.len());
-        match latest_records.get_mut(index) {
-            None => latest_records.push(record),
-            Some(kept) if record.header.updated_at > kept.header.updated_at => *kept = record,
-            Some(_) => {}
+        if let Some(&index) = index_by_key.get(&key) {
+            if record.header.updated_at > latest_records[index].header.updated_at {
+                latest_records[index] = record;
+            }
+        } else {
+            index_by_key.insert(key, latest_records.len());
+            latest_records.push(record);
         }
     }
     latest_records

@@ -19,6 +19,16 @@ async fn partner_pulls_each_record_type_unchanged() {
 }
 
 #[tokio::test]
+async fn name_with_json_syntax_is_returned_as_text() {
+    let (_app, owner, baby_id) = start_app_with_baby().await;
+    let fields = json!({ "name": "\"},{\\\n<b>Zoë", "updatedAt": "2026-06-01T00:00:00.000Z" });
+
+    let response = owner.sync(baby_id, json!({ "baby": build_baby(baby_id, fields) })).await;
+
+    assert_eq!(response.expect_json(200)["baby"]["name"], "\"},{\\\n<b>Zoë");
+}
+
+#[tokio::test]
 async fn pull_without_changes_is_empty() {
     let (_app, owner, baby_id) = start_app_with_baby().await;
     let cursor = &owner.push_sessions(baby_id, &build_sessions(baby_id, 1)).await["cursor"];

@@ -108,6 +108,22 @@ async fn first_pull_pages_past_a_purged_tombstone() {
 }
 
 #[tokio::test]
+async fn first_pull_continues_after_a_purge_between_its_pages() {
+    let (app, owner, baby_id) = start_app_with_baby().await;
+    let sessions = build_sessions(baby_id, 2000);
+    for batch in sessions.chunks(1000) {
+        owner.push_sessions(baby_id, batch).await;
+    }
+    owner.push_sessions(baby_id, &[build_tombstone(baby_id)]).await;
+    let first_page = owner.pull_first_page(baby_id).await;
+
+    run_cleanup_after_days(&app, 180).await;
+
+    let second_page = owner.pull_page(baby_id, &first_page["cursor"]).await;
+    assert_eq!(second_page["sessions"], json!([sessions[1999]]));
+}
+
+#[tokio::test]
 async fn purge_during_a_sync_returns_410() {
     let (app, owner, baby_id) = start_app_with_baby().await;
     let cursor = &owner.pull_first_page(baby_id).await["cursor"];
