@@ -28,6 +28,26 @@ describeContract(({ createUser, createFamily }) => {
     });
   });
 
+  describe('the user who redeemed a join code', () => {
+    async function joinFamily() {
+      const { owner, babyId } = await createFamily();
+      const { code } = await owner.api.createInvite(babyId);
+      const user = await createUser();
+      return { owner, user, code, share: await user.api.joinBaby({ code }) };
+    }
+
+    test('gets the same share by repeating it', async () => {
+      const { user, code, share } = await joinFamily();
+      expect(await user.api.joinBaby({ code })).toEqual(share);
+    });
+
+    test('cannot repeat it after being removed', async () => {
+      const { owner, user, code, share } = await joinFamily();
+      await owner.api.removeMember(share.babyId, user.userId);
+      await expect(user.api.joinBaby({ code })).rejects.toMatchObject({ code: 'invalidJoinCode' });
+    });
+  });
+
   test('a new invite replaces the previous one', async () => {
     const { owner, babyId } = await createFamily();
     const { code } = await owner.api.createInvite(babyId);

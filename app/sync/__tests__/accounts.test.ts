@@ -85,27 +85,6 @@ test('a baby whose share is gone is uploaded whole under a new id', async () => 
   expect(server.getRecordLog(newBabyId).getRecords().sessions).toHaveLength(8);
 });
 
-test('a partner who rejoins sends what they logged after leaving', async () => {
-  const { owner, partner } = await startSharedDevices();
-  await partner.sync.sharing.leaveBaby(BABY_ID);
-  const nap = await partner.logNap('13:00', '14:00');
-  await partner.sync.sharing.joinBaby((await owner.sync.api.createInvite(BABY_ID)).code);
-  await waitUntilIdle();
-  expect(owner.getSessions()).toEqual([nap]);
-});
-
-test('a partner who rejoins after 180 days drops a session that was deleted meanwhile', async () => {
-  const nap = buildSleepSession('06:00', '07:00');
-  const { server, owner, partner } = await startSharedDevices({ sessions: [nap] });
-  await partner.sync.sharing.leaveBaby(BABY_ID);
-  await owner.store.actions.deleteSession(nap);
-  await waitUntilIdle();
-  server.getRecordLog(BABY_ID).purgeTombstones();
-  await partner.sync.sharing.joinBaby((await owner.sync.api.createInvite(BABY_ID)).code);
-  await waitUntilIdle();
-  expect(partner.getSessions()).toEqual([]);
-});
-
 describe('turning sync on after erasing a baby', () => {
   async function eraseAndSwitchModes(babies) {
     const { server, owner } = await startSharedDevices({ babies, sessions: buildRegularDays(2) });

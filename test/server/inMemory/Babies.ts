@@ -59,8 +59,9 @@ export class Babies {
     );
     if (!baby) throw new RouteError('invalidJoinCode');
     if (!baby.findMember(account.userId)) {
+      if (baby.isInviteUsed) throw new RouteError('invalidJoinCode');
       baby.addMember(account, 'partner');
-      baby.inviteCode = null;
+      baby.isInviteUsed = true;
     }
     return baby.getShare(account.userId);
   }

@@ -19,6 +19,7 @@ export class ServerBaby {
   /** Newest first. */
   reports: ApiTypes['Report'][] = [];
   inviteCode: string | null = null;
+  isInviteUsed = false;
 
   constructor(
     readonly id: string,
@@ -68,6 +69,7 @@ export class ServerBaby {
   createInvite(callerId: string, code: string): ApiTypes['Invite'] {
     this.requireOwner(callerId);
     this.inviteCode = code;
+    this.isInviteUsed = false;
     return { code, expiresAt: this.getTimestamp(2 * DAY_MS) };
   }
 
