@@ -6,7 +6,6 @@ import { registerRootComponent } from 'expo';
 import { type ReactElement, Suspense, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import { startPreview } from './preview/startPreview';
 
 const runtimePromise = startPreview(new URLSearchParams(window.location.search));

@@ -1,4 +1,3 @@
-
 import type { Feed, FeedType, SleepKind, SleepSession } from '@/app/domain/records';
 import {
   addCalendarDays,

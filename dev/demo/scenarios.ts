@@ -1,4 +1,3 @@
-
 import type { Baby, SleepKind } from '@/app/domain/records';
 import { addMinutes, type Instant } from '@/app/domain/time';
 import { parseISO } from 'date-fns/parseISO';

@@ -1,15 +1,14 @@
 import type { PlaywrightTestConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-const PREVIEW_URL = 'http://localhost:8082';
+const PREVIEW_URL = 'http://localhost:8083';
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
-/** A phone-sized Chromium on the preview, shared by the end-to-end tests and the screenshots. */
+/** A phone-sized Chromium on a release build of the preview, for tests, screenshots and benchmarks. */
 export const baseConfig = {
-  // The first page waits for Metro to build the bundle.
-  timeout: 240_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
@@ -21,10 +20,10 @@ export const baseConfig = {
     launchOptions: { executablePath: chromiumPath },
   },
   webServer: {
-    command: 'npm run dev:preview',
-    url: `${PREVIEW_URL}/status`,
+    command: 'npm run serve:preview',
+    url: PREVIEW_URL,
     cwd: `${__dirname}/../..`,
     reuseExistingServer: true,
-    timeout: 180_000,
+    timeout: 600_000,
   },
 } satisfies PlaywrightTestConfig;

@@ -33,8 +33,6 @@ export async function openPreview(
 ): Promise<void> {
   await emulateSafeArea(page);
   page.on('pageerror', (error) => console.error('Uncaught error in the preview:', error));
-  // Metro's sockets would reload the page whenever a source file is saved.
-  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   if (seed) await page.addInitScript(`window.naplingSeed = ${JSON.stringify(seed)}`);
   await page.goto(`/?${new URLSearchParams(parameters)}`);
   await page.getByRole('heading').first().waitFor();

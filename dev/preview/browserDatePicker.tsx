@@ -1,4 +1,3 @@
-
 import { useTheme } from '@/app/context/ThemeContext';
 import type { DatePicker, DatePickerProps } from '@/app/services/datePicker';
 import type { ReactElement } from 'react';

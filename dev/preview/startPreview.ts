@@ -1,4 +1,3 @@
-
 import { type Runtime, startRuntime } from '@/app/runtime/startRuntime';
 import { phoneAppLifecycle } from '@/app/services/appLifecycle';
 import { phoneKeyValueStore } from '@/app/services/keyValueStore';

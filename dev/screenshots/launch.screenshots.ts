@@ -1,7 +1,6 @@
 import appConfig from '@/app.json';
 import { readFile } from 'node:fs/promises';
 
-
 import { defineScreenshot } from './defineScreenshot';
 
 interface SplashOptions {
@@ -32,8 +31,6 @@ defineScreenshot('launch-storage-unreadable', {}, async (page) => {
 
 defineScreenshot('launch-unexpected-error', { scenario: 'first-launch' }, async (page) => {
   await page.evaluate(() => {
-    // The development build draws each logged error over the app.
-    console.error = () => undefined;
     window.napling.standIns.locale.getClockFormat = () => {
       throw new Error('Simulated rendering failure');
     };

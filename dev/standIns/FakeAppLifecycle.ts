@@ -1,7 +1,6 @@
 import type { AppLifecycle } from '@/app/services/appLifecycle';
 import { createStore } from 'zustand/vanilla';
 
-
 export class FakeAppLifecycle implements AppLifecycle {
   private readonly foregroundState = createStore<boolean>(() => true);
 

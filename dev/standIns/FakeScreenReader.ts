@@ -1,7 +1,6 @@
 import type { ScreenReader } from '@/app/services/screenReader';
 import type { HostInstance } from 'react-native';
 
-
 export class FakeScreenReader implements ScreenReader {
   readonly announcements: string[] = [];
   focusedView: HostInstance | null = null;

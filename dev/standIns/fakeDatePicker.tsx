@@ -2,7 +2,6 @@ import type { DatePicker, DatePickerProps } from '@/app/services/datePicker';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
-
 import { formatPickerText, PICKER_LABEL, submitPickerText } from './pickerText';
 
 function TextPicker(props: DatePickerProps): ReactElement {

@@ -3,7 +3,6 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-
 export const PICKER_LABEL = 'Picker value';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

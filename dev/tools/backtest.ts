@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import * as z from 'zod/mini';
 
-
 import { IMPORT_OPTIONS, parseImportAnswers } from './importOptions';
 import { readLogFile } from './readLogFile';
 import { runBacktest } from './runBacktest';

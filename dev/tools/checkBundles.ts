@@ -4,7 +4,6 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-
 const MAX_EXPORT_BYTES = 6_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test)\//;
 

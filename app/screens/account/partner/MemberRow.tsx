@@ -9,7 +9,6 @@ import { Text } from '@/app/components/ui/Text';
 import { useAppState } from '@/app/hooks/useAppState';
 import { formatLongDate } from '@/app/text/formatTime';
 
-
 const ROLE_LABELS = { owner: 'Owner', partner: 'Partner' };
 
 interface MemberRowProps {

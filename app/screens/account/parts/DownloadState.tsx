@@ -7,7 +7,6 @@ import { useSync, useSyncStatus } from '@/app/hooks/useSync';
 import { isActionRequired } from '@/app/sync/babySyncStatus';
 import { formatEntryCount } from '@/app/sync/describeSyncStatus';
 
-
 /** Shown while a baby has a share on this phone but its profile has not arrived. */
 export function DownloadState({ babyId }: { babyId: string }): ReactElement {
   const { syncNow } = useSync();
