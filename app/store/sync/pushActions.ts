@@ -12,17 +12,27 @@ function getRecordsByStatus(baby: BabyStorage, syncStatus: SyncStatus): RecordSe
   };
 }
 
-export function getOutgoingChanges(
+async function markPending(baby: BabyStorage, statuses: readonly SyncStatus[]): Promise<void> {
+  for (const table of baby.getTables()) {
+    const entries = statuses.flatMap((status) => table.getEntriesByStatus(status));
+    await table.putEntries(entries.map((entry) => ({ ...entry, syncStatus: 'pending' })));
+  }
+}
+
+export async function getOutgoingChanges(
   { database }: ActionContext,
   babyId: string,
   recordLimit: number,
-): OutgoingChanges {
+): Promise<OutgoingChanges> {
   const storage = database.getBaby(babyId);
+  const cursor = storage.share.value?.cursor ?? null;
+  // Without a cursor, a restored server cannot report that it has lost records that it accepted.
+  if (cursor === null) await markPending(storage, ['synced']);
+
   const pending = getRecordsByStatus(storage, 'pending');
   const remainingCount = recordLimit - (pending.baby ? 1 : 0);
   const sessions = pending.sessions.slice(0, remainingCount);
   const feeds = pending.feeds.slice(0, remainingCount - sessions.length);
-  const cursor = storage.share.value?.cursor ?? null;
   return { babyId, cursor, baby: pending.baby, sessions, feeds };
 }
 
@@ -32,10 +42,7 @@ export function getRejectedRecords({ database }: ActionContext, babyId: string):
 
 export async function restartPush({ database }: ActionContext, babyId: string): Promise<void> {
   const baby = database.getBaby(babyId);
-  for (const table of baby.getTables()) {
-    const entries = table.getEntries().filter(({ syncStatus }) => syncStatus !== 'pending');
-    await table.putEntries(entries.map((entry) => ({ ...entry, syncStatus: 'pending' })));
-  }
+  await markPending(baby, ['synced', 'unconfirmed', 'rejected']);
   // The cursor goes last: after an interruption the server refuses it again, and this is repeated.
   await baby.resetCursor();
 }

@@ -75,3 +75,12 @@ test('restarting the push sends everything from a null cursor, including tombsto
   const outgoing = await store.sync.getOutgoingChanges(BABY_ID, 1000);
   expect(outgoing).toEqual({ babyId: BABY_ID, cursor: null, baby: buildBaby(), sessions, feeds });
 });
+
+test('accepted records are sent again when the first cursor was not stored', async () => {
+  const store = await openSyncedTestStore({ sessions: [nap] });
+  await store.sync.restartPush(BABY_ID);
+  store.keyValueStore.failWrites({ afterCount: 2, failureCount: 1 });
+  await expect(store.exchangeChanges()).rejects.toThrow('Simulated write failure');
+  const outgoing = await store.sync.getOutgoingChanges(BABY_ID, 1000);
+  expect(outgoing).toMatchObject({ cursor: null, baby: buildBaby(), sessions: [nap] });
+});
