@@ -14,7 +14,8 @@ const LAYOUT_DELAY_MS = 300;
 function enlargeText(): void {
   for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (fontFamily.includes('ionicons')) continue;
+    const isOnMoon = element.closest('[aria-label="End sleep"], [aria-label="Start nap"]');
+    if (isOnMoon || fontFamily.includes('ionicons')) continue;
     const scale = fontFamily.includes('Fraunces') || element.closest('[role="tab"]') ? 1.2 : 1.5;
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

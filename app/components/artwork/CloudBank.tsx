@@ -17,7 +17,7 @@ const FRONT_CLOUDS: CloudProps[] = [
   { cx: 366, cy: 158, radius: 80, color: 'cloudMiddle' },
   { cx: 104, cy: 178, radius: 58, color: 'cloudFront' },
   { cx: 288, cy: 180, radius: 60, color: 'cloudFront' },
-  { cx: 196, cy: 194, radius: 60, color: 'cloudFront' },
+  { cx: 194, cy: 185, radius: 60, color: 'cloudFront' },
 ];
 
 const LAYERS = { back: BACK_CLOUDS, front: FRONT_CLOUDS, all: [...BACK_CLOUDS, ...FRONT_CLOUDS] };

@@ -17,7 +17,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-2.5 overflow-hidden rounded-full bg-inset"
+      className="h-2.5 overflow-hidden rounded-full bg-divider"
     >
       <View className="h-full rounded-full bg-accentText" style={{ width: `${percent}%` }} />
     </View>

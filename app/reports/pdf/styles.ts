@@ -1,3 +1,5 @@
+import { LIGHT_PALETTE } from '@/app/theme/palettes';
+
 import { markup } from './markup';
 
 /**
@@ -11,13 +13,13 @@ export const TABLE_HEADER_HEIGHT_PX = 28;
 
 /** The fills differ in lightness as well as hue, so they stay distinct in greyscale. */
 const COLORS = {
-  ink: '#14294A',
-  muted: '#4F6080',
+  ink: LIGHT_PALETTE.foreground,
+  muted: LIGHT_PALETTE.muted,
   rule: '#CBD1DF',
   night: '#3D3285',
   nap: '#E58BB0',
   typicalFill: '#E1F0E9',
-  typicalEdge: '#1F7355',
+  typicalEdge: LIGHT_PALETTE.status,
 };
 
 // iOS ignores @page margins and omits CSS backgrounds, so margins are padding and fills are SVG.

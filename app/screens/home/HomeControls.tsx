@@ -28,9 +28,8 @@ interface HomeControlsProps {
 export function HomeControls({ openSession, kind, onKindChange }: HomeControlsProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <View className="z-10 flex-row flex-wrap items-center gap-2 px-4 pt-2">
-      {/* Without a basis, a phone gives a view with growing children the whole line. */}
-      <SleepKindControl value={kind} onChange={onKindChange} className="grow basis-44" />
+    <View className="z-10 flex-row items-center gap-2 px-4 pt-2">
+      <SleepKindControl value={kind} onChange={onKindChange} className="flex-1" />
       <PillButton
         icon="water-outline"
         label="Feed"

@@ -74,8 +74,8 @@ export function GuidanceCard({
 
   return (
     <Card className="px-4 pt-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" variant="heading" className="py-1">
+      <View className="flex-row items-center gap-1">
+        <Text role="heading" variant="heading" className="flex-1 text-[16px] leading-[22px]">
           {text.headline}
         </Text>
         <RestStatusButton status={getRestStatus(log, now)} />

@@ -24,14 +24,14 @@ export function RestStatusButton({ status }: { status: RestStatus }): ReactEleme
         aria-label={text.label}
         accessibilityHint="Explains this status"
         onPress={() => setSheetOpen(true)}
-        className="min-h-12 justify-center"
+        className="min-h-12 max-w-[55%] justify-center"
       >
         <View className="flex-row items-center gap-1 rounded-full bg-inset px-2.5 py-[5px]">
           {isRestingWell && <Icon name="leaf" size={13} color="status" />}
           <Text
             variant="caption"
             tone={isRestingWell ? 'status' : 'muted'}
-            className="font-body-bold"
+            className="shrink font-body-bold"
           >
             {text.label}
           </Text>

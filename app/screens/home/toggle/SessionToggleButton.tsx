@@ -77,7 +77,7 @@ export function SessionToggleButton({
               variant="detail"
               tone={isCrescent ? 'onMoonShadow' : 'onAccent'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
+              allowFontScaling={false}
               className="text-center font-body-bold opacity-90"
             >
               {hint}
