@@ -53,6 +53,8 @@ async function main(): Promise<void> {
     const exitCode = await runServer({
       ...getDevelopmentEnvironment(),
       DATABASE_URL: databaseUrl,
+      // A log line for each request would bury the sign-in codes.
+      RUST_LOG: process.env.RUST_LOG ?? 'warn,napling_server::application=info',
       SMTP_URL: mailCatcher.url,
     });
     process.exitCode = exitCode ?? 0;
