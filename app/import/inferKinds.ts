@@ -6,7 +6,7 @@ import type { ImportedSession, SessionDraft } from './importedRecords';
 // Wall-clock times, in minutes after midnight.
 const NIGHT_END_MINUTE = 6 * 60;
 const MORNING_END_MINUTE = 8 * 60;
-const EVENING_START_MINUTE = 17 * 60 + 30;
+const EARLIEST_INFERRED_BEDTIME_MINUTE = 17 * 60 + 30;
 const NIGHT_START_MINUTE = 22 * 60;
 
 const MIN_EVENING_DURATION_MIN = 120;
@@ -24,7 +24,7 @@ function isNightByItself(draft: SessionDraft): boolean {
   return (
     startMinute < NIGHT_END_MINUTE ||
     startMinute + durationMin > NIGHT_START_MINUTE ||
-    (startMinute >= EVENING_START_MINUTE && durationMin >= MIN_EVENING_DURATION_MIN)
+    (startMinute >= EARLIEST_INFERRED_BEDTIME_MINUTE && durationMin >= MIN_EVENING_DURATION_MIN)
   );
 }
 
@@ -39,7 +39,7 @@ function isPartOfNight(
     getMinutesBetween(draft.end, nextNight?.start ?? Infinity),
   );
   return (
-    (startMinute > EVENING_START_MINUTE || startMinute < MORNING_END_MINUTE) &&
+    (startMinute > EARLIEST_INFERRED_BEDTIME_MINUTE || startMinute < MORNING_END_MINUTE) &&
     gapMin <= MAX_NIGHT_GAP_MIN
   );
 }
