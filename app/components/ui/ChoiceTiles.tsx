@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { RadioCard } from './RadioCard';
 import type { Option } from './SegmentedControl';
-import { useControlFill } from './surface';
 import { Text } from './Text';
 
 interface ChoiceTilesProps<T> {
@@ -22,28 +21,25 @@ export function ChoiceTiles<T>({
   value,
   onChange,
 }: ChoiceTilesProps<T>): ReactElement {
-  const fill = useControlFill();
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label} className="flex-row gap-2.5">
         {options.map((option) => {
           const isSelected = option.value === value;
           const tone = isSelected ? 'accentText' : 'foreground';
-          const border = isSelected ? 'border-accentText' : 'border-transparent';
           return (
-            <Pressable
+            <RadioCard
               key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              className={`min-h-20 flex-1 items-center justify-center gap-1 rounded-button border-2 px-1 py-2 ${fill} ${border}`}
+              label={option.label}
+              isSelected={isSelected}
+              onSelect={() => onChange(option.value)}
+              className="min-h-20 flex-1 items-center justify-center gap-1 rounded-button px-1 py-2"
             >
               {option.icon && <Icon name={option.icon} size={24} color={tone} />}
               <Text variant="strong" tone={tone} className="text-center">
                 {option.label}
               </Text>
-            </Pressable>
+            </RadioCard>
           );
         })}
       </View>

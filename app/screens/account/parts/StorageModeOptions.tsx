@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/app/components/ui/Icon';
 import { IconCircle } from '@/app/components/ui/IconCircle';
-import { Pressable } from '@/app/components/ui/Pressable';
+import { RadioCard } from '@/app/components/ui/RadioCard';
 import { Text } from '@/app/components/ui/Text';
 import type { StorageMode } from '@/app/domain/settings';
 
@@ -34,14 +34,13 @@ export function StorageModeOptions({ value, onChange }: StorageModeOptionsProps)
       {OPTIONS.map(({ mode, icon, label, description }) => {
         const isSelected = mode === value;
         return (
-          <Pressable
+          <RadioCard
             key={mode}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            accessibilityHint={description}
-            onPress={() => onChange(mode)}
-            className={`gap-1 rounded-card border-2 bg-card p-3.5 ${isSelected ? 'border-accentText' : 'border-transparent'}`}
+            label={label}
+            isSelected={isSelected}
+            hint={description}
+            onSelect={() => onChange(mode)}
+            className="gap-1 rounded-card p-3.5"
           >
             <View className="flex-row items-center gap-3">
               <IconCircle name={icon} />
@@ -57,7 +56,7 @@ export function StorageModeOptions({ value, onChange }: StorageModeOptionsProps)
             <Text variant="detail" tone="muted" className="pl-11">
               {description}
             </Text>
-          </Pressable>
+          </RadioCard>
         );
       })}
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/app/components/Avatar';
 import { Button } from '@/app/components/ui/Button';
 import { Icon } from '@/app/components/ui/Icon';
-import { Pressable } from '@/app/components/ui/Pressable';
+import { RadioCard } from '@/app/components/ui/RadioCard';
 import { Sheet } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import type { Instant } from '@/app/domain/time';
@@ -45,14 +45,13 @@ export function BabyListSheet({ selectedBabyId, now, onClose }: BabyListSheetPro
           const isSelected = id === selectedBabyId;
           const summary = `${describeAge(log.baby, now)} · ${describeSleepState(log, now)}`;
           return (
-            <Pressable
+            <RadioCard
               key={id}
-              role="radio"
-              aria-label={name}
-              aria-checked={isSelected}
-              accessibilityHint={summary}
-              onPress={() => selectBaby(id)}
-              className={`flex-row items-center gap-3 rounded-button border-2 bg-inset p-3 ${isSelected ? 'border-accentText' : 'border-transparent'}`}
+              label={name}
+              isSelected={isSelected}
+              hint={summary}
+              onSelect={() => selectBaby(id)}
+              className="flex-row items-center gap-3 rounded-button p-3"
             >
               <Avatar name={name} />
               <View className="flex-1">
@@ -62,7 +61,7 @@ export function BabyListSheet({ selectedBabyId, now, onClose }: BabyListSheetPro
                 </Text>
               </View>
               {isSelected && <Icon name="checkmark-circle" size={24} color="accentText" />}
-            </Pressable>
+            </RadioCard>
           );
         })}
       </View>
